@@ -1,0 +1,141 @@
+import { createOption, OTHER_OPTION, TRAVEL_MODE_OPTIONS } from './options.js';
+
+export const TRIP_FIELDS = {
+  arrivalDate: {
+    key: 'arrivalDate',
+    label: { ko: '도착일', en: 'Arrival date' },
+    portalLabel: 'Date of Arrival',
+    help: {
+      ko: '현지 시각으로 도착하는 날짜예요. 밤 비행기가 자정을 넘겨 내리면 출발한 다음 날이에요.',
+      en: 'The local date on which you arrive. A night flight that lands after midnight arrives the day after it left.',
+    },
+    example: '2027-03-15',
+    inputType: 'date',
+    tripKey: 'arrivalDate',
+  },
+  originCountry: {
+    key: 'originCountry',
+    label: { ko: '출발 국가', en: 'Coming from' },
+    portalLabel: 'Country of Departure',
+    help: {
+      ko: '입국할 때 타는 비행기나 차에 오르는 나라예요. 인천에서 직항을 탄다면 한국(KOR)이에요.',
+      en: 'The country where you board the flight or vehicle that brings you in. It need not be your home country.',
+    },
+    example: 'KOR',
+    inputType: 'country',
+  },
+  purpose: {
+    key: 'purpose',
+    label: { ko: '방문 목적', en: 'Purpose of visit' },
+    portalLabel: 'Purpose of Travel',
+    help: {
+      ko: '주된 목적 하나를 고르세요. 비자가 있다면 비자 종류와 맞아야 해요. 사이트의 표현이 다르면 가장 가까운 것을 고르면 돼요.',
+      en: 'Pick your main reason, which should match your visa if you have one. If the site words it differently, choose the closest.',
+    },
+    example: 'Tourism',
+    inputType: 'choice',
+    options: [
+      createOption('Tourism', '관광'),
+      createOption('Business', '출장'),
+      createOption('Visit', '가족·지인 방문', 'Visiting family or friends'),
+      createOption('Study', '유학'),
+      createOption('Employment', '취업'),
+      createOption('Transit', '환승'),
+      OTHER_OPTION,
+    ],
+  },
+  arrivalMode: {
+    key: 'arrivalMode',
+    label: { ko: '입국 방법', en: 'Arriving by' },
+    portalLabel: 'Mode of Travel',
+    help: {
+      ko: '국경을 넘을 때 이용하는 방법이에요. 비행기로 들어가면 Air를 고르세요.',
+      en: 'How you cross the border. Choose Air if you fly in, whatever you take afterwards.',
+    },
+    example: 'Air',
+    inputType: 'choice',
+    options: TRAVEL_MODE_OPTIONS,
+  },
+  arrivalFlight: {
+    key: 'arrivalFlight',
+    label: { ko: '입국 편명', en: 'Arrival flight or vehicle' },
+    portalLabel: 'Flight No./Vehicle No.',
+    help: {
+      ko: '항공권에 적힌 항공사 코드와 숫자예요. 경유한다면 이 나라로 들어오는 편을 쓰세요. 비행기가 아니라면 차량, 열차, 배의 번호를 써요.',
+      en: 'The airline code and number on your ticket. With a connection, use the flight that enters the country. Otherwise give the vehicle, train or ship number.',
+    },
+    example: 'KE651',
+    tripKey: 'arrivalFlight',
+  },
+  departureDate: {
+    key: 'departureDate',
+    label: { ko: '출국일', en: 'Departure date' },
+    portalLabel: 'Date of Departure',
+    help: {
+      ko: '이 나라를 떠날 날짜예요. 자정을 넘겨 뜨는 비행기는 날짜를 한 번 더 보고, 체류 가능 기간 안인지도 확인하세요.',
+      en: 'The day you plan to leave, within your permitted stay. Check the date twice if your flight leaves just after midnight.',
+    },
+    example: '2027-03-21',
+    inputType: 'date',
+    isOptional: true,
+    tripKey: 'departureDate',
+  },
+  departureMode: {
+    key: 'departureMode',
+    label: { ko: '출국 방법', en: 'Leaving by' },
+    portalLabel: 'Mode of Travel',
+    help: {
+      ko: '떠날 때 국경을 넘는 방법이에요. 입국할 때와 달라도 괜찮아요.',
+      en: 'How you will cross the border when you leave. It can differ from how you arrive.',
+    },
+    example: 'Air',
+    inputType: 'choice',
+    options: TRAVEL_MODE_OPTIONS,
+    isOptional: true,
+  },
+  departureFlight: {
+    key: 'departureFlight',
+    label: { ko: '출국 편명', en: 'Departure flight or vehicle' },
+    portalLabel: 'Flight No./Vehicle No.',
+    help: {
+      ko: '이 나라를 떠나는 국제선 편명이에요. 국내선으로 갈아타러 가는 구간은 쓰지 않아요.',
+      en: 'The flight or vehicle that takes you out of the country, not a domestic leg before it.',
+    },
+    example: 'KE652',
+    isOptional: true,
+    tripKey: 'departureFlight',
+  },
+  accommodationType: {
+    key: 'accommodationType',
+    label: { ko: '숙소 종류', en: 'Type of accommodation' },
+    portalLabel: 'Type of Accommodation',
+    help: {
+      ko: '첫날 밤에 묵는 곳을 기준으로 고르세요. 리조트는 Hotel을 고르면 돼요.',
+      en: 'Go by where you sleep on the first night. A resort counts as a hotel.',
+    },
+    example: 'Hotel',
+    inputType: 'choice',
+  },
+  accommodationName: {
+    key: 'accommodationName',
+    label: { ko: '숙소 이름', en: 'Accommodation name' },
+    help: {
+      ko: '예약 확인서에 적힌 영문 이름이에요. 사이트에서 숙소를 검색하거나 심사관이 물어볼 때 쓰세요.',
+      en: 'The name on your booking. Keep it handy for the site’s address search, or in case the officer asks.',
+    },
+    example: 'Riverside Hotel',
+    isOptional: true,
+    tripKey: 'accommodationName',
+  },
+  address: {
+    key: 'address',
+    label: { ko: '숙소 주소', en: 'Address of your stay' },
+    portalLabel: 'Address',
+    help: {
+      ko: '첫날 묵는 곳의 영문 주소를 예약 확인서에서 옮겨 쓰세요. 지인 집에 머문다면 그 집 주소를 써요.',
+      en: 'Copy the address of your first night’s stay from the booking. If you stay with someone, use their address.',
+    },
+    maxLength: 215,
+    tripKey: 'accommodationAddress',
+  },
+};

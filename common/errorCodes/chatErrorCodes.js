@@ -1,0 +1,4 @@
+export default {
+  SELF_CHAT_NOT_ALLOWED: 400,
+  RECIPIENT_UNAVAILABLE: 403,
+};

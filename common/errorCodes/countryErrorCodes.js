@@ -1,0 +1,4 @@
+export default {
+  DESTINATION_REQUIRED: 409,
+  RECORD_VERSION_CONFLICT: 409,
+};

@@ -1,0 +1,3 @@
+export default {
+  FEED_NOT_CONFIGURED: 409,
+};

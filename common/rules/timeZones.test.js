@@ -1,0 +1,42 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { assertProperty } from '../../test/support/propertyTest.js';
+import { addDays } from './dates.js';
+import {
+  getUtcOffsetMinutes,
+  getZonedDate,
+  getZonedDateTime,
+  getZonedInstant,
+} from './timeZones.js';
+
+test('one instant has different dates in Toronto and Bangkok', () => {
+  const instant = '2027-03-01T20:00:00Z';
+  const dates = ['America/Toronto', 'Asia/Bangkok'].map((zone) => getZonedDate(instant, zone));
+  assert.deepEqual(dates, ['2027-03-01', '2027-03-02']);
+});
+
+test('the UTC offset follows daylight saving time', () => {
+  const offsets = ['2027-01-15', '2027-07-15'].map((date) =>
+    getUtcOffsetMinutes(date, 'America/Toronto'),
+  );
+  assert.deepEqual(offsets, [-300, -240]);
+});
+
+test('a wall clock survives conversion to an instant and back', () => {
+  const zones = fc.constantFrom(
+    'Asia/Bangkok',
+    'Asia/Kathmandu',
+    'America/Toronto',
+    'Australia/Sydney',
+  );
+  assertProperty(
+    fc.nat(730),
+    fc.constantFrom('00:00', '04:30', '23:59'),
+    zones,
+    (dayCount, time, zone) => {
+      const date = addDays('2027-01-01', dayCount);
+      assert.deepEqual(getZonedDateTime(getZonedInstant(date, time, zone), zone), { date, time });
+    },
+  );
+});
