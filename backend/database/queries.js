@@ -1,0 +1,63 @@
+const BINDING_PATTERN = /(?<![:\w]):([a-z]\w*)/g;
+
+const statementBySql = new Map();
+
+/** Numbers the bindings of `sql` once. knex would repeat that on each call. */
+function getStatement(sql) {
+  if (!statementBySql.has(sql)) {
+    const bindingNames = [];
+    const text = sql.replace(BINDING_PATTERN, (_match, name) => `$${bindingNames.push(name)}`);
+    statementBySql.set(sql, { name: `statement_${statementBySql.size}`, text, bindingNames });
+  }
+  return statementBySql.get(sql);
+}
+
+/**
+ * Runs `sql` as a prepared statement and returns its rows. Values go in `bindings` and are
+ * referenced as `:name`; interpolate only constant fragments into `sql`.
+ */
+export async function queryRows(database, sql, bindings = {}) {
+  const { name, text, bindingNames } = getStatement(sql);
+  const values = bindingNames.map((bindingName) => {
+    if (bindings[bindingName] === undefined)
+      throw new Error(`Binding :${bindingName} is undefined`);
+    return bindings[bindingName];
+  });
+  const { rows } = await database.raw(text).options({ name, values, rowMode: 'array' });
+  return rows;
+}
+
+export async function queryRow(database, sql, bindings) {
+  const [row] = await queryRows(database, sql, bindings);
+  return row;
+}
+
+/** A subquery hides a binding's value from the planner, which then reuses one plan for all values. */
+export function buildOpaqueBindingSql(name, type) {
+  return `(SELECT CAST(:${name} AS ${type}))`;
+}
+
+/**
+ * Maps each of the constant `values` to the condition `column = 'value'`. A reused plan can choose a
+ * partial index only for such a literal, and a lookup keeps other input out of the SQL.
+ */
+export function buildConditionsByValue(column, values) {
+  return Object.fromEntries(values.map((value) => [value, `${column} = '${value}'`]));
+}
+
+/**
+ * Inserts `values` unless a row with the same `uniqueColumns` exists, as when a create request is
+ * repeated with its `clientId`. Returns `{ id, isNew }`.
+ */
+export async function insertOnce(database, table, uniqueColumns, values) {
+  const [insertedRow] = await database(table)
+    .insert(values)
+    .onConflict(uniqueColumns)
+    .ignore()
+    .returning('id');
+  if (insertedRow) return { id: insertedRow.id, isNew: true };
+
+  const uniqueValues = Object.fromEntries(uniqueColumns.map((column) => [column, values[column]]));
+  const { id } = await database(table).where(uniqueValues).first('id');
+  return { id, isNew: false };
+}

@@ -1,0 +1,74 @@
+const IS_MARKET_SQL = "type IN ('realEstate', 'usedCar', 'secondHand')";
+
+export async function up(knex) {
+  await knex.raw(`
+    CREATE TABLE listings (
+      id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+      author_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+      client_id uuid NOT NULL,
+      created_at timestamptz(3) NOT NULL,
+      moderation_state moderation_state NOT NULL DEFAULT 'visible',
+      type text NOT NULL
+        CHECK (type IN ('travelInfo', 'job', 'meetup', 'realEstate', 'usedCar', 'secondHand')),
+      status text NOT NULL DEFAULT 'active' CHECK (status IN ('active', 'reserved', 'closed')),
+      title text NOT NULL,
+      body text NOT NULL,
+      country_code text NOT NULL,
+      city_id text,
+      neighborhood text,
+      price numeric CHECK (price >= 0),
+      currency text CHECK (currency IS NOT NULL OR price IS NULL),
+      -- The price in the country's currency. It is only compared, never shown.
+      local_price float8,
+      starts_at timestamptz(3),
+      -- The section's own fields.
+      details jsonb NOT NULL DEFAULT '{}',
+      search_text text NOT NULL,
+      search_grams text[] COLLATE "C" NOT NULL,
+      UNIQUE (author_id, client_id)
+    );
+    -- A search reads search_text from the row, and search_grams only from the index.
+    ALTER TABLE listings
+      ALTER search_text SET STORAGE MAIN, ALTER search_grams SET STORAGE EXTERNAL;
+
+    -- The expressions are those of models/listingListModel.js.
+    CREATE INDEX ON listings (author_id, created_at, id);
+    CREATE INDEX ON listings (type, country_code, created_at, id);
+    CREATE INDEX ON listings (type, country_code, city_id, created_at, id);
+    CREATE INDEX ON listings (type, country_code, coalesce(local_price, 1e30), id)
+      WHERE ${IS_MARKET_SQL};
+    CREATE INDEX ON listings (type, country_code, coalesce(local_price, -1), id)
+      WHERE ${IS_MARKET_SQL};
+    CREATE INDEX ON listings (country_code, coalesce(starts_at, '9999-01-01Z'), id)
+      WHERE type = 'meetup';
+    -- Every title satisfies this predicate. It keeps the planner from choosing this index for one
+    -- section of one country, where it would scan the whole table if that section is nearly empty.
+    CREATE INDEX ON listings (created_at, id) WHERE title <> '';
+    -- Every search reads the whole pending list, so that list is kept short.
+    CREATE INDEX listings_search_index ON listings USING gin (search_grams)
+      WITH (gin_pending_list_limit = 64);
+
+    CREATE TRIGGER delete_target_comments AFTER DELETE ON listings
+    FOR EACH ROW EXECUTE FUNCTION delete_target_comments();
+
+    CREATE TABLE listing_favorites (
+      listing_id uuid NOT NULL REFERENCES listings ON DELETE CASCADE,
+      user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+      created_at timestamptz(3) NOT NULL,
+      PRIMARY KEY (listing_id, user_id)
+    );
+    CREATE INDEX ON listing_favorites (user_id, created_at, listing_id);
+
+    CREATE TABLE meetup_attendees (
+      listing_id uuid NOT NULL REFERENCES listings ON DELETE CASCADE,
+      user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+      created_at timestamptz(3) NOT NULL,
+      PRIMARY KEY (listing_id, user_id)
+    );
+    CREATE INDEX ON meetup_attendees (user_id);
+  `);
+}
+
+export async function down(knex) {
+  await knex.raw('DROP TABLE meetup_attendees, listing_favorites, listings');
+}

@@ -1,0 +1,36 @@
+import { insertOnce, queryRow, queryRows } from '../database/queries.js';
+import { buildMediaListSql } from './mediaModel.js';
+
+const SELECT_MENU_ITEMS_SQL = `
+  SELECT menu_items.id, business_id, menu_items.name, local_name, menu_items.description, section,
+    price, currency, available, ${buildMediaListSql('menuItem', 'menu_items.id')} -> 0 AS photo
+  FROM menu_items JOIN businesses ON businesses.id = business_id`;
+
+export function listMenuItems(database, businessId) {
+  return queryRows(
+    database,
+    `${SELECT_MENU_ITEMS_SQL} WHERE business_id = :businessId ORDER BY sort_index`,
+    { businessId },
+  );
+}
+
+export function findMenuItem(database, id) {
+  return queryRow(database, `${SELECT_MENU_ITEMS_SQL} WHERE menu_items.id = :id`, { id });
+}
+
+export async function countMenuItems(database, businessId) {
+  const { count } = await database('menuItems').where({ businessId }).count().first();
+  return count;
+}
+
+export function insertMenuItem(database, values) {
+  return insertOnce(database, 'menuItems', ['businessId', 'clientId'], values);
+}
+
+export async function updateMenuItem(database, id, changes) {
+  if (Object.keys(changes).length > 0) await database('menuItems').where({ id }).update(changes);
+}
+
+export async function deleteMenuItem(database, id) {
+  await database('menuItems').where({ id }).delete();
+}

@@ -1,0 +1,59 @@
+import { queryRow, queryRows } from '../database/queries.js';
+import { queryPage } from './fragments/pagination.js';
+import { buildVisibilitySql } from './fragments/visibility.js';
+import { buildUserSummarySql } from './userModel.js';
+
+const INBOX_KEYSET = { direction: 'DESC', columns: { sequence_number: 'bigint' } };
+
+const VISIBLE_NOTIFICATIONS_SQL = `
+  FROM notifications AS notification
+  LEFT JOIN users AS actor ON actor.id = notification.actor_id
+  WHERE notification.user_id = :viewerId
+    AND (actor.id IS NULL OR ${buildVisibilitySql({ author: 'actor' })})`;
+
+const SELECT_NOTIFICATIONS_SQL = `
+  SELECT notification.id, sequence_number, kind, data, link, is_read, notification.created_at,
+         CASE WHEN actor.id IS NOT NULL THEN ${buildUserSummarySql('actor')} END AS actor
+  ${VISIBLE_NOTIFICATIONS_SQL}`;
+
+export async function insertNotification(database, { data, ...values }) {
+  const [{ id }] = await database('notifications')
+    .insert({ ...values, data: JSON.stringify(data) })
+    .returning('id');
+  return id;
+}
+
+export async function hasNotification(database, values) {
+  return Boolean(await database('notifications').where(values).first('id'));
+}
+
+export function findNotification(database, { id, viewerId }) {
+  return queryRow(database, `${SELECT_NOTIFICATIONS_SQL} AND notification.id = :id`, {
+    id,
+    viewerId,
+  });
+}
+
+export function listNotifications(database, options) {
+  return queryPage(database, INBOX_KEYSET, SELECT_NOTIFICATIONS_SQL, options);
+}
+
+/** Counts the unread entries of `:viewerId`, up to `:maxUnreadCount`. */
+export const UNREAD_NOTIFICATION_COUNT_SQL = `(
+  SELECT count(*) FROM (
+    SELECT ${VISIBLE_NOTIFICATIONS_SQL} AND NOT is_read LIMIT :maxUnreadCount
+  ) AS unread
+)`;
+
+export async function markNotificationsRead(database, { userId, sequenceNumber }) {
+  await queryRows(
+    database,
+    `UPDATE notifications SET is_read = true
+     WHERE user_id = :userId AND NOT is_read AND sequence_number <= :sequenceNumber`,
+    { userId, sequenceNumber },
+  );
+}
+
+export async function deleteNotificationsBefore(database, cutoffTime) {
+  await database('notifications').where('createdAt', '<', cutoffTime).delete();
+}

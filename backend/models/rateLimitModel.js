@@ -1,0 +1,3 @@
+export async function deleteExpiredRateLimits(database, now) {
+  await database('rateLimits').where('expire', '<', now.getTime()).delete();
+}
