@@ -1,0 +1,28 @@
+import { mapPage } from '../models/fragments/pagination.js';
+import * as listingListModel from '../models/listingListModel.js';
+import { serializeListing } from '../services/listingService.js';
+
+async function loadListingPage({ database, clock, config }, viewer, listRows, query) {
+  const page = await listRows(database, {
+    sort: 'latest',
+    ...query,
+    viewerId: viewer.id,
+    now: clock.now(),
+  });
+  return mapPage(page, (row) => serializeListing(row, config));
+}
+
+export function listListings({ viewer, query }, context) {
+  return loadListingPage(context, viewer, listingListModel.listListings, query);
+}
+
+export function listListingsByAuthor({ viewer, params, query }, context) {
+  return loadListingPage(context, viewer, listingListModel.listListings, {
+    ...query,
+    authorId: params.id,
+  });
+}
+
+export function listFavoriteListings({ viewer, query }, context) {
+  return loadListingPage(context, viewer, listingListModel.listFavoriteListings, query);
+}

@@ -1,0 +1,89 @@
+import { requireRecord } from '@majung/common/ApiError.js';
+import { createMenuItemFormSchema } from '@majung/common/schemas/businessSchemas.js';
+import { parseInput } from '@majung/common/schemas/parseInput.js';
+import { refreshSearchColumns } from '../models/businessModel.js';
+import { toSinglePage } from '../models/fragments/pagination.js';
+import * as menuItemModel from '../models/menuItemModel.js';
+import * as businessService from '../services/stores/businessService.js';
+
+const MAX_MENU_ITEM_COUNT = 300;
+
+async function requireMenuItem(database, id) {
+  return requireRecord(await menuItemModel.findMenuItem(database, id), `Menu item ${id}`);
+}
+
+async function loadMenuItem(context, id) {
+  return businessService.serializeWithPhoto(context, await requireMenuItem(context.database, id));
+}
+
+async function lockMenuItemBusiness(transaction, id, viewer) {
+  const { businessId } = await requireMenuItem(transaction, id);
+  return businessService.lockOwnBusiness(transaction, businessId, viewer);
+}
+
+function parseMenuItemFields(business, fields) {
+  return parseInput(
+    createMenuItemFormSchema(business).omit({ photoId: true }).partial(),
+    fields,
+    'body',
+  );
+}
+
+async function saveDerivedRecords(transaction, context, { business, id, fields }) {
+  const { photoId, name, localName, description, section } = fields;
+  await businessService.setPhoto(transaction, {
+    photoId,
+    uploaderId: business.ownerId,
+    ownerType: 'menuItem',
+    ownerId: id,
+  });
+  await refreshSearchColumns(transaction, business.id);
+  await businessService.screenBusinessTexts(transaction, context, business, [
+    name,
+    localName,
+    description,
+    section,
+  ]);
+}
+
+/** A menu is one page, because a cart is checked against all of it. */
+export async function listMenuItems({ viewer, params: { id } }, context) {
+  await businessService.requireReadableBusiness(context, id, viewer);
+  const rows = await menuItemModel.listMenuItems(context.database, id);
+  return toSinglePage(rows.map((row) => businessService.serializeWithPhoto(context, row)));
+}
+
+export async function createMenuItem({ viewer, params, body: { clientId, ...fields } }, context) {
+  const menuItemId = await context.database.transaction(async (transaction) => {
+    const business = await businessService.lockOwnBusiness(transaction, params.id, viewer);
+    const { id, isNew } = await menuItemModel.insertMenuItem(transaction, {
+      ...parseMenuItemFields(business, fields),
+      businessId: business.id,
+      clientId,
+    });
+    if (isNew) {
+      const itemCount = await menuItemModel.countMenuItems(transaction, business.id);
+      businessService.checkRecordLimit('menu items', itemCount, MAX_MENU_ITEM_COUNT);
+      await saveDerivedRecords(transaction, context, { business, id, fields });
+    }
+    return id;
+  });
+  return loadMenuItem(context, menuItemId);
+}
+
+export async function updateMenuItem({ viewer, params: { id }, body: fields }, context) {
+  await context.database.transaction(async (transaction) => {
+    const business = await lockMenuItemBusiness(transaction, id, viewer);
+    await menuItemModel.updateMenuItem(transaction, id, parseMenuItemFields(business, fields));
+    await saveDerivedRecords(transaction, context, { business, id, fields });
+  });
+  return loadMenuItem(context, id);
+}
+
+export async function deleteMenuItem({ viewer, params: { id } }, context) {
+  await context.database.transaction(async (transaction) => {
+    const business = await lockMenuItemBusiness(transaction, id, viewer);
+    await menuItemModel.deleteMenuItem(transaction, id);
+    await saveDerivedRecords(transaction, context, { business, id, fields: { photoId: null } });
+  });
+}
