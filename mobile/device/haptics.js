@@ -1,0 +1,12 @@
+import {
+  impactAsync,
+  ImpactFeedbackStyle,
+  notificationAsync,
+  NotificationFeedbackType,
+} from 'expo-haptics';
+
+export const haptics = {
+  playTap: () => impactAsync(ImpactFeedbackStyle.Light),
+  playSuccess: () => notificationAsync(NotificationFeedbackType.Success),
+  playError: () => notificationAsync(NotificationFeedbackType.Error),
+};
