@@ -1,0 +1,60 @@
+import { LISTING_SECTIONS } from '@majung/common/content/listingSections.js';
+import { useNavigation } from '@react-navigation/native';
+import { useDisclosure } from '../../hooks/useDisclosure.js';
+import { useLocale } from '../../hooks/useLocale.js';
+import OptionSheet from '../../modals/OptionSheet.js';
+import { useListingUpdate } from '../../services/listingService.js';
+import { getSectionText } from '../../utils/listingLabels.js';
+import { showToast } from '../../utils/toasts.js';
+import Button from '../ui/Button.js';
+import Row from '../ui/Row.js';
+import MeetupButton from './MeetupButton.js';
+
+/** The footer of the user's own listing. */
+export default function AuthorActions({ listing, now, disabled }) {
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  const listingUpdate = useListingUpdate(listing.id);
+  const statusSheet = useDisclosure();
+  const statusOptions = LISTING_SECTIONS[listing.type].statuses.map((value) => ({
+    value,
+    label: getSectionText(t, listing.type, `statuses.${value}`),
+  }));
+
+  function handleStatusSelect(status) {
+    listingUpdate.mutate({ status }, { onSuccess: () => showToast(t('listings.statusChanged')) });
+  }
+
+  return (
+    <Row>
+      <Button
+        flex={1}
+        isSmall
+        variant="secondary"
+        label={t('listings.changeStatus')}
+        isLoading={listingUpdate.isPending}
+        disabled={disabled}
+        onPress={statusSheet.open}
+      />
+      {listing.type === 'meetup' ? (
+        <MeetupButton flex={1} isSmall meetup={listing} now={now} disabled={disabled} />
+      ) : (
+        <Button
+          flex={1}
+          isSmall
+          label={t('listings.viewChats')}
+          onPress={() => navigation.navigate('Chats')}
+        />
+      )}
+      {statusSheet.isOpen && (
+        <OptionSheet
+          title={t('listings.changeStatus')}
+          options={statusOptions}
+          value={listing.status}
+          onSelect={handleStatusSelect}
+          onClose={statusSheet.close}
+        />
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,31 @@
+import { useLocale } from '../../hooks/useLocale.js';
+import AppText from '../ui/AppText.js';
+import Icon from '../ui/Icon.js';
+import Row from '../ui/Row.js';
+
+export default function ListingCounts({ listing }) {
+  const { t } = useLocale();
+  const counts = [
+    listing.type === 'travelInfo'
+      ? { name: 'comment', icon: 'chatbox-outline', total: listing.commentCount }
+      : { name: 'chat', icon: 'chatbubble-outline', total: listing.chatCount },
+    {
+      name: 'favorite',
+      icon: listing.isFavorite ? 'heart' : 'heart-outline',
+      total: listing.favoriteCount,
+    },
+  ].filter(({ total }) => total > 0);
+
+  return (
+    <Row>
+      {counts.map(({ name, icon, total }) => (
+        <Row key={name} gap="xxs" accessible aria-label={t(`listings.counts.${name}`, { total })}>
+          <Icon name={icon} size={15} color={icon === 'heart' ? 'like' : 'textSecondary'} />
+          <AppText variant="caption" color="textSecondary">
+            {total}
+          </AppText>
+        </Row>
+      ))}
+    </Row>
+  );
+}

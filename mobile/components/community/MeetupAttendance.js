@@ -1,0 +1,75 @@
+import { getAvailability } from '@majung/common/rules/listings.js';
+import { useNavigation } from '@react-navigation/native';
+import { useDisclosure } from '../../hooks/useDisclosure.js';
+import { useLocale } from '../../hooks/useLocale.js';
+import ConfirmationSheet from '../../modals/ConfirmationSheet.js';
+import { useMeetupExit } from '../../services/listingService.js';
+import { useAccountId } from '../../state/storeHooks.js';
+import { formatAttendance } from '../../utils/listingLabels.js';
+import Avatar from '../ui/Avatar.js';
+import Button from '../ui/Button.js';
+import Column from '../ui/Column.js';
+import OfflineNotice from '../ui/OfflineNotice.js';
+import ProgressBar from '../ui/ProgressBar.js';
+import Row from '../ui/Row.js';
+import SectionHeader from '../ui/SectionHeader.js';
+import Tag from '../ui/Tag.js';
+import Touchable from '../ui/Touchable.js';
+
+export default function MeetupAttendance({ meetup, now }) {
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  const isHost = useAccountId() === meetup.authorId;
+  const meetupExit = useMeetupExit(meetup.id);
+  const exitSheet = useDisclosure();
+  const { attendeeCount, capacity } = meetup;
+  const attendanceText = formatAttendance(t, meetup);
+  const hasSeatCount = capacity !== null && getAvailability(meetup, now) === 'active';
+
+  return (
+    <Column gap="md">
+      <SectionHeader
+        title={attendanceText}
+        trailing={
+          hasSeatCount && <Tag label={t('meetup.seatsLeft', { count: capacity - attendeeCount })} />
+        }
+      />
+      {capacity !== null && (
+        <ProgressBar progress={attendeeCount / capacity} label={attendanceText} />
+      )}
+      <Row wraps>
+        {meetup.attendees.map((attendee) => (
+          <Touchable
+            key={attendee.id}
+            aria-label={t('profile.open', { name: attendee.displayName })}
+            onPress={() => navigation.navigate('PublicProfile', { id: attendee.id })}
+          >
+            <Avatar user={attendee} />
+          </Touchable>
+        ))}
+      </Row>
+      {meetup.isAttending && !isHost && (
+        <Button
+          isSmall
+          variant="text"
+          icon="exit-outline"
+          label={t('meetup.leave')}
+          onPress={exitSheet.open}
+        />
+      )}
+      {exitSheet.isOpen && (
+        <ConfirmationSheet
+          title={t('meetup.leaveTitle')}
+          message={t('meetup.leaveMessage')}
+          confirmLabel={t('meetup.leave')}
+          cancelLabel={t('common.close')}
+          isDestructive
+          onConfirm={meetupExit.mutateAsync}
+          onClose={exitSheet.close}
+        >
+          <OfflineNotice />
+        </ConfirmationSheet>
+      )}
+    </Column>
+  );
+}

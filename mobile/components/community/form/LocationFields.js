@@ -1,0 +1,54 @@
+import { DESTINATION_COUNTRY_CODES } from '@majung/common/rules/countryNames.js';
+import { useCityOptions } from '../../../hooks/useCityOptions.js';
+import { useCountryOptions } from '../../../hooks/useCountryOptions.js';
+import { useLocale } from '../../../hooks/useLocale.js';
+import FormField from '../../form/FormField.js';
+import FormTextField from '../../form/FormTextField.js';
+import OptionField from '../../form/OptionField.js';
+import Row from '../../ui/Row.js';
+import SectionHeader from '../../ui/SectionHeader.js';
+import { getCountryDefaults } from './formValues.js';
+
+export default function LocationFields({ form, values }) {
+  const { t } = useLocale();
+  const countryOptions = useCountryOptions(DESTINATION_COUNTRY_CODES);
+  const cityOptions = useCityOptions(values.countryCode);
+
+  function handleCountryChange(countryCode) {
+    if (countryCode === values.countryCode) return;
+    const { cityId, currency } = getCountryDefaults(countryCode);
+    form.setValue('countryCode', countryCode, { shouldDirty: true });
+    form.setValue('cityId', cityId);
+    // A typed amount keeps its currency.
+    if (!values.price && !values.deposit) form.setValue('currency', currency);
+  }
+
+  return (
+    <>
+      <SectionHeader title={t('listingForm.location')} />
+      <Row align="flex-start">
+        <OptionField
+          label={t('listingForm.country')}
+          options={countryOptions}
+          value={values.countryCode}
+          onChange={handleCountryChange}
+          flex={1}
+        />
+        <FormField
+          component={OptionField}
+          control={form.control}
+          name="cityId"
+          label={t('listingForm.city')}
+          options={[...cityOptions, { value: '', label: t('listingForm.otherCity') }]}
+          flex={1}
+        />
+      </Row>
+      <FormTextField
+        control={form.control}
+        name="neighborhood"
+        label={t('listingForm.optionalLabel', { label: t('listingForm.neighborhood') })}
+        autoCapitalize="words"
+      />
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { useLocale } from '../../hooks/useLocale.js';
+import { useSavedCities } from '../../services/weatherService.js';
+import Column from '../ui/Column.js';
+import HorizontalScroller from '../ui/HorizontalScroller.js';
+import Illustration from '../ui/Illustration.js';
+import ListRow from '../ui/ListRow.js';
+import RowGroup from '../ui/RowGroup.js';
+import SectionHeader from '../ui/SectionHeader.js';
+import WeatherCredit from '../weather/WeatherCredit.js';
+import CityWeatherCard from './CityWeatherCard.js';
+
+export default function WeatherSection() {
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  const { cities } = useSavedCities();
+  const openWeather = (params) => navigation.navigate('Weather', params);
+  return (
+    <>
+      <SectionHeader
+        title={t('weather.title')}
+        action={{ label: t('home.weekForecast'), onPress: openWeather }}
+      />
+      {cities.length > 0 ? (
+        <Column>
+          <HorizontalScroller gap="md">
+            {cities.map((city) => (
+              <CityWeatherCard
+                key={city.id}
+                city={city}
+                onPress={() => openWeather({ cityId: city.id })}
+              />
+            ))}
+          </HorizontalScroller>
+          <WeatherCredit style={styles.credit} />
+        </Column>
+      ) : (
+        <RowGroup>
+          <ListRow
+            leading={<Illustration name="sun-behind-cloud" />}
+            title={t('weather.noCitiesTitle')}
+            subtitle={t('weather.noCitiesMessage')}
+            onPress={openWeather}
+          />
+        </RowGroup>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  credit: { alignSelf: 'flex-end' },
+});

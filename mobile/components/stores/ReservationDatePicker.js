@@ -1,0 +1,89 @@
+import { addDays } from '@majung/common/rules/dates.js';
+import { MAX_RESERVATION_LEAD_DAYS } from '@majung/common/rules/stores/reservations.js';
+import { StyleSheet } from 'react-native';
+import { useDisclosure } from '../../hooks/useDisclosure.js';
+import { useLocale } from '../../hooks/useLocale.js';
+import DateTimeSheet from '../../modals/DateTimeSheet.js';
+import { colors, radii, shadows, spacing } from '../../theme/index.js';
+import AppText from '../ui/AppText.js';
+import HorizontalScroller from '../ui/HorizontalScroller.js';
+import SectionHeader from '../ui/SectionHeader.js';
+import Touchable from '../ui/Touchable.js';
+
+const QUICK_DATE_COUNT = 7;
+
+function DateTile({ date, relativeName, isSelected, onPress }) {
+  const { formatDate } = useLocale();
+  const captionColor = isSelected ? 'onDarkSecondary' : 'textSecondary';
+  return (
+    <Touchable
+      aria-label={relativeName ?? formatDate(date, 'weekdayMonthDay')}
+      aria-selected={isSelected}
+      style={[styles.tile, isSelected && styles.selectedTile]}
+      onPress={onPress}
+    >
+      <AppText variant="subheading" color={isSelected ? 'onDark' : 'text'}>
+        {relativeName ?? formatDate(date, 'weekday')}
+      </AppText>
+      <AppText variant="caption" color={captionColor}>
+        {formatDate(date, 'monthDay')}
+      </AppText>
+    </Touchable>
+  );
+}
+
+/** Chooses a date from the store's `today` on: the next week by tile, any other in a sheet. */
+export default function ReservationDatePicker({ today, value, onChange }) {
+  const { t } = useLocale();
+  const dateSheet = useDisclosure();
+  const quickDates = Array.from({ length: QUICK_DATE_COUNT }, (_value, index) =>
+    addDays(today, index),
+  );
+  const dates = quickDates.includes(value) ? quickDates : [value, ...quickDates];
+  const relativeNameByDate = {
+    [today]: t('reservations.today'),
+    [quickDates[1]]: t('reservations.tomorrow'),
+  };
+
+  return (
+    <>
+      <SectionHeader
+        title={t('reservations.date')}
+        action={{ label: t('reservations.otherDate'), onPress: dateSheet.open }}
+      />
+      <HorizontalScroller key={dates[0]}>
+        {dates.map((date) => (
+          <DateTile
+            key={date}
+            date={date}
+            relativeName={relativeNameByDate[date]}
+            isSelected={date === value}
+            onPress={() => onChange(date)}
+          />
+        ))}
+      </HorizontalScroller>
+      {dateSheet.isOpen && (
+        <DateTimeSheet
+          title={t('reservations.date')}
+          value={value}
+          minimumDate={today}
+          maximumDate={addDays(today, MAX_RESERVATION_LEAD_DAYS)}
+          onSelect={onChange}
+          onClose={dateSheet.close}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    minWidth: 72,
+    alignItems: 'center',
+    padding: spacing.md,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+    ...shadows.card,
+  },
+  selectedTile: { backgroundColor: colors.primaryDark },
+});

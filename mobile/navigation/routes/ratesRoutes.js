@@ -1,0 +1,3 @@
+import ExchangeScreen from '../../screens/rates/ExchangeScreen.js';
+
+export default [{ name: 'Exchange', component: ExchangeScreen, path: 'exchange' }];

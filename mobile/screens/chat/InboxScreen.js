@@ -1,0 +1,78 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import NotificationCard from '../../components/chat/NotificationCard.js';
+import HeaderButton from '../../components/ui/HeaderButton.js';
+import ListSkeleton from '../../components/ui/ListSkeleton.js';
+import PagedList from '../../components/ui/PagedList.js';
+import Screen from '../../components/ui/Screen.js';
+import SignInGate from '../../components/ui/SignInGate.js';
+import { useIsInForeground } from '../../hooks/useIsInForeground.js';
+import { useLocale } from '../../hooks/useLocale.js';
+import { useNow } from '../../hooks/useNow.js';
+import { useInboxReadMarker, useInboxEntries } from '../../services/notificationService.js';
+
+function NotificationList() {
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  const now = useNow();
+  const isFocused = useIsFocused();
+  const isInForeground = useIsInForeground();
+  const query = useInboxEntries();
+  const { mutate: markRead } = useInboxReadMarker();
+  const unreadEntries = query.data?.filter(({ isRead }) => !isRead) ?? [];
+  const newestUnreadNumber = unreadEntries[0]?.sequenceNumber;
+  const oldestUnreadNumber = unreadEntries.at(-1)?.sequenceNumber;
+
+  // Entries are marked as read at once, and stay highlighted for the rest of this visit.
+  const [oldestNewNumber, setOldestNewNumber] = useState(Infinity);
+  if (oldestUnreadNumber < oldestNewNumber) setOldestNewNumber(oldestUnreadNumber);
+
+  useEffect(() => {
+    if (isFocused && isInForeground && newestUnreadNumber) markRead(newestUnreadNumber);
+  }, [isFocused, isInForeground, newestUnreadNumber, markRead]);
+
+  return (
+    <PagedList
+      query={query}
+      renderItem={({ item }) => (
+        <NotificationCard
+          notification={item}
+          isNew={item.sequenceNumber >= oldestNewNumber}
+          now={now}
+        />
+      )}
+      skeleton={<ListSkeleton thumbnailSize={44} thumbnailRadius="pill" />}
+      errorTitle={t('inbox.errorTitle')}
+      emptyState={{
+        illustration: 'bell',
+        title: t('inbox.emptyTitle'),
+        message: t('inbox.emptyMessage'),
+        action: {
+          label: t('inbox.browseExplore'),
+          onPress: () => navigation.popTo('Tabs', { screen: 'Explore' }),
+        },
+      }}
+    />
+  );
+}
+
+export default function InboxScreen({ navigation }) {
+  const { t } = useLocale();
+  return (
+    <Screen
+      title={t('inbox.title')}
+      headerActions={
+        <HeaderButton
+          icon="settings-outline"
+          size={24}
+          label={t('inbox.settings')}
+          onPress={() => navigation.navigate('NotificationSettings')}
+        />
+      }
+    >
+      <SignInGate reason={t('inbox.signInReason')} illustration="bell">
+        <NotificationList />
+      </SignInGate>
+    </Screen>
+  );
+}

@@ -1,0 +1,36 @@
+import { StyleSheet, View } from 'react-native';
+import TabScreen from '../../components/app/TabScreen.js';
+import PhrasebookSection from '../../components/language/PhrasebookSection.js';
+import SavedPhrasesSection from '../../components/language/SavedPhrasesSection.js';
+import TranslateSection from '../../components/language/TranslateSection.js';
+import PracticeSection from '../../components/practice/PracticeSection.js';
+import UnderlineTabs from '../../components/ui/UnderlineTabs.js';
+import { useLocale } from '../../hooks/useLocale.js';
+
+const SECTIONS = ['translate', 'phrases', 'saved', 'practice'];
+
+export default function LanguageScreen({ navigation, route }) {
+  const { t } = useLocale();
+  const section = SECTIONS.find((name) => name === route.params?.section) ?? SECTIONS[0];
+  return (
+    <TabScreen title={t('tabs.Language')}>
+      <UnderlineTabs
+        tabs={SECTIONS.map((value) => ({ value, label: t(`languageSections.${value}`) }))}
+        value={section}
+        onChange={(value) => navigation.setParams({ section: value })}
+      />
+      {/* This section stays mounted, so that typed text survives a look at the others. */}
+      <View style={section === 'translate' ? styles.visibleSection : styles.hiddenSection}>
+        <TranslateSection />
+      </View>
+      {section === 'phrases' && <PhrasebookSection />}
+      {section === 'saved' && <SavedPhrasesSection />}
+      {section === 'practice' && <PracticeSection />}
+    </TabScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  visibleSection: { flex: 1 },
+  hiddenSection: { display: 'none' },
+});
