@@ -1,0 +1,246 @@
+// Every store, phone number and bank account here is fictional.
+
+function buildHours(opensAt, closesAt, closedWeekday) {
+  return [0, 1, 2, 3, 4, 5, 6]
+    .filter((weekday) => weekday !== closedWeekday)
+    .map((weekday) => ({ weekday, opensAt, closesAt }));
+}
+
+/** `menu` maps a section to its dishes, each `[name, localName, price, illustration, description?]`. */
+export const DEMO_STORES = {
+  // Always open, so that the demo can order from it at any hour.
+  seoulTable: {
+    owner: 'owner',
+    palette: 'peach',
+    illustrations: ['cooked-rice', 'pot-of-food', 'dumpling'],
+    popularity: 412,
+    promotion: 'Free sikhye with every stew this week',
+    bankQr: { scheme: 'promptPay', promptPayId: '0000000000000' },
+    soldOutName: 'Grilled galbi',
+    fields: {
+      name: 'Seoul Table',
+      category: 'restaurant',
+      specialty: 'Korean',
+      description:
+        'Home-style Korean food in Korea Town, with kimchi we make every Monday. 한국어로 주문하셔도 돼요.',
+      lat: 13.7385,
+      lng: 100.5565,
+      address: 'Sukhumvit Soi 12',
+      phone: '02 000 0112',
+      currency: 'THB',
+      offers: { delivery: true, takeout: true, reservation: true },
+      deliveryFee: '30',
+      deliveryMinimum: '300',
+      deliveryRadiusKm: 5,
+    },
+    menu: {
+      'Stews and rice': [
+        ['Kimchi stew', 'ซุปกิมจิ', 220, 'pot-of-food', 'Aged kimchi, pork belly and tofu, with rice'],
+        ['Bibimbap', 'ข้าวยำเกาหลี', 200, 'green-salad', 'Seven vegetables and a fried egg'],
+        ['Bulgogi lunch box', 'ข้าวกล่องบุลโกกิ', 260, 'bento-box'],
+      ],
+      'To share': [
+        ['Fried dumplings', 'เกี๊ยวทอด', 180, 'dumpling', 'Eight pieces, folded by hand'],
+        ['Seafood pancake', 'แพนเค้กทะเล', 240, 'shallow-pan-of-food'],
+        ['Grilled galbi', 'ซี่โครงย่าง', 490, 'meat-on-bone'],
+      ],
+      Drinks: [['Barley tea', 'ชาข้าวบาร์เลย์', 40, 'teacup-without-handle']],
+    },
+  },
+  roasters: {
+    owner: 'ploy',
+    palette: 'sand',
+    illustrations: ['croissant', 'hot-beverage', 'shortcake'],
+    popularity: 286,
+    fields: {
+      name: 'Soi 24 Roasters',
+      category: 'cafe',
+      description: 'Chiang Rai beans, roasted behind the counter.',
+      lat: 13.7352,
+      lng: 100.5625,
+      address: 'Sukhumvit Road, by BTS Asok exit 6',
+      phone: '02 000 0124',
+      currency: 'THB',
+      offers: { takeout: true },
+      hours: buildHours('07:00', '22:00'),
+    },
+    menu: {
+      Drinks: [
+        ['Flat white', 'แฟลตไวท์', 110, 'hot-beverage'],
+        ['Thai milk tea', 'ชาไทย', 85, 'bubble-tea'],
+      ],
+      Bakery: [['Butter croissant', 'ครัวซองต์เนยสด', 95, 'croissant']],
+    },
+  },
+  baanNoodle: {
+    owner: 'somchai',
+    palette: 'mint',
+    illustrations: ['hot-pepper', 'steaming-bowl', 'fried-shrimp'],
+    popularity: 240,
+    fields: {
+      name: 'Baan Noodle',
+      category: 'restaurant',
+      specialty: 'Thai',
+      description: 'Three generations of boat noodles, served until late.',
+      lat: 13.7425,
+      lng: 100.5638,
+      address: 'Sukhumvit Soi 23',
+      phone: '02 000 0123',
+      currency: 'THB',
+      offers: { delivery: true, takeout: true },
+      hours: buildHours('10:00', '02:00'),
+      deliveryMinimum: '150',
+      deliveryRadiusKm: 3,
+    },
+    menu: {
+      Noodles: [
+        ['Boat noodles', 'ก๋วยเตี๋ยวเรือ', 70, 'steaming-bowl'],
+        ['Shrimp pad thai', 'ผัดไทยกุ้งสด', 120, 'fried-shrimp'],
+      ],
+      Dessert: [['Mango sticky rice', 'ข้าวเหนียวมะม่วง', 100, 'mango']],
+    },
+  },
+  lotusSpa: {
+    owner: 'haneul',
+    palette: 'lavender',
+    illustrations: ['candle', 'lotus', 'herb'],
+    popularity: 133,
+    fields: {
+      name: '연꽃 스파 Lotus Spa',
+      category: 'massage',
+      description: '비행기 타기 전에 들르세요. 짐 보관과 샤워는 무료예요.',
+      lat: 13.7305,
+      lng: 100.5697,
+      address: 'Sukhumvit Soi 39',
+      phone: '02 000 0139',
+      currency: 'THB',
+      offers: { reservation: true },
+      hours: buildHours('10:00', '23:00'),
+    },
+    menu: {
+      마사지: [
+        ['타이 마사지 90분', 'นวดไทย', 650, 'lotus'],
+        ['아로마 오일 60분', 'นวดน้ำมัน', 800, 'herb'],
+      ],
+    },
+  },
+  mekongBunsik: {
+    owner: 'sujin',
+    palette: 'rose',
+    illustrations: ['rice-ball', 'oden', 'poultry-leg'],
+    popularity: 158,
+    promotion: '떡볶이를 시키면 어묵 국물을 드려요',
+    fields: {
+      name: '메콩분식',
+      category: 'restaurant',
+      specialty: '분식',
+      description: '야시장 앞 작은 분식집이에요. 떡은 매일 아침 뽑아요.',
+      lat: 17.9641,
+      lng: 102.6032,
+      address: 'Quai Fa Ngum, Vientiane',
+      currency: 'LAK',
+      offers: { delivery: true, takeout: true, reservation: true },
+      hours: buildHours('11:00', '21:30', 1),
+      deliveryFee: '15000',
+      deliveryRadiusKm: 6,
+    },
+    menu: {
+      분식: [
+        ['떡볶이와 어묵', 'ຕັອກບົກກີ', 75000, 'oden'],
+        ['양념치킨', 'ໄກ່ທອດເກົາຫຼີ', 160000, 'poultry-leg'],
+      ],
+    },
+  },
+  bolavenMorning: {
+    owner: 'noy',
+    palette: 'lemon',
+    illustrations: ['baguette-bread', 'hot-beverage', 'coconut'],
+    popularity: 97,
+    fields: {
+      name: 'Bolaven Morning',
+      category: 'cafe',
+      lat: 17.9662,
+      lng: 102.6079,
+      address: 'Nam Phou Square, Vientiane',
+      currency: 'LAK',
+      offers: { takeout: true },
+      hours: buildHours('06:30', '18:00'),
+    },
+    menu: {
+      Breakfast: [
+        ['Lao coffee', 'ກາເຟລາວ', 30000, 'hot-beverage'],
+        ['Khao jee pâté', 'ເຂົ້າຈີ່ປາເຕ້', 35000, 'baguette-bread'],
+      ],
+    },
+  },
+  myKheSeafood: {
+    owner: 'linh',
+    palette: 'sky',
+    illustrations: ['oyster', 'lobster', 'crab'],
+    popularity: 321,
+    bankQr: { scheme: 'vietQr', bankBin: '970000', accountNumber: '0000000000' },
+    fields: {
+      name: 'Sóng Xanh Seafood',
+      category: 'restaurant',
+      specialty: 'Seafood',
+      description: 'This morning’s catch, across the road from My Khe Beach.',
+      lat: 16.0668,
+      lng: 108.2448,
+      address: 'Võ Nguyên Giáp, Sơn Trà',
+      currency: 'VND',
+      offers: { takeout: true, reservation: true },
+      hours: buildHours('10:30', '23:00'),
+    },
+    menu: {
+      'From the tank': [
+        ['Garlic butter lobster', 'Tôm hùm bơ tỏi', 1250000, 'lobster'],
+        ['Tamarind crab', 'Cua rang me', 480000, 'crab'],
+      ],
+    },
+  },
+  hanRiverMart: {
+    owner: 'doyun',
+    palette: 'mint',
+    illustrations: ['leafy-green', 'shopping-cart', 'canned-food'],
+    popularity: 204,
+    fields: {
+      name: '한강마트 다낭',
+      category: 'grocery',
+      description: '한국 식재료를 숙소 로비까지 배달해 드려요.',
+      lat: 16.0701,
+      lng: 108.2312,
+      address: 'Phạm Văn Đồng, Sơn Trà',
+      currency: 'VND',
+      offers: { delivery: true, takeout: true },
+      hours: buildHours('08:00', '00:00'),
+      deliveryFee: '20000',
+      deliveryMinimum: '200000',
+    },
+    menu: {
+      식품: [
+        ['포기김치 1kg', 'Kim chi cải thảo', 120000, 'leafy-green'],
+        ['라면 5봉', 'Mì gói Hàn Quốc', 95000, 'steaming-bowl'],
+      ],
+    },
+  },
+  thonglorBakery: {
+    owner: 'taeyang',
+    isPending: true,
+    palette: 'lemon',
+    illustrations: ['bagel', 'bread', 'doughnut'],
+    popularity: 0,
+    fields: {
+      name: '통로 소금빵',
+      category: 'bakery',
+      description: '하루 세 번 굽는 소금빵과 꽈배기 가게예요.',
+      lat: 13.7308,
+      lng: 100.5815,
+      address: 'Thong Lo Soi 9',
+      phone: '02 000 0155',
+      currency: 'THB',
+      offers: { takeout: true },
+      hours: buildHours('08:00', '19:00', 2),
+    },
+    menu: { 빵: [['소금빵', 'ขนมปังเกลือ', 65, 'croissant']] },
+  },
+};

@@ -1,0 +1,113 @@
+import { BANGKOK, DA_NANG, VIENTIANE } from './areas.js';
+
+export default [
+  {
+    author: 'traveler',
+    ageHours: 2,
+    favoriteCount: 2,
+    fields: {
+      ...BANGKOK,
+      neighborhood: '아속',
+      title: '새벽 비행기인데 공항까지 뭐 타고 가세요?',
+      body: '아속에서 수완나품 공항으로 새벽 4시에 출발해야 해요. 그 시간에도 차가 잘 잡히나요?',
+      topic: 'question',
+    },
+    comments: [
+      ['jiwoo', '전날 그랩으로 예약해 두면 편해요. 그 시간엔 30분이면 가요.'],
+      ['haneul', '고속도로 통행료는 따로 내니까 잔돈을 챙겨 두세요.'],
+      ['traveler', '감사해요! 예약해 둘게요.'],
+    ],
+  },
+  {
+    author: 'jiwoo',
+    ageHours: 5,
+    favoriteCount: 13,
+    pictures: [{ scene: 'wat-arun' }],
+    fields: {
+      ...BANGKOK,
+      neighborhood: '타티엔',
+      title: '왓 아룬은 배 타고 건너가세요',
+      body: '사남차이역에서 타티엔 선착장까지 걸어간 다음 배를 타면 금방이에요. 해 질 무렵엔 택시보다 훨씬 빨라요.',
+      topic: 'transport',
+    },
+    comments: [['emma', 'Did this yesterday. Bring coins for the ferry!']],
+  },
+  {
+    author: 'emma',
+    ageHours: 11,
+    favoriteCount: 9,
+    fields: {
+      ...BANGKOK,
+      neighborhood: 'Ari',
+      title: 'At the ATM, choose to be charged in baht',
+      body: 'The machine offers to convert to your home currency, at a poor rate. Decline that. The fee is per withdrawal, so take out more at once.',
+      topic: 'money',
+    },
+    comments: [['taeyang', '이거 모르고 몇 번이나 손해 봤어요.']],
+  },
+  {
+    author: 'taeyang',
+    ageHours: 28,
+    favoriteCount: 8,
+    pictures: [{ scene: 'noodle-bowl' }],
+    fields: {
+      ...BANGKOK,
+      neighborhood: '야오와랏',
+      title: '차이나타운 노점은 저녁 7시 전에 가세요',
+      body: '8시가 넘으면 줄이 길어져요. 현금만 받는 곳이 많으니 100바트짜리를 넉넉히 챙기세요.',
+      topic: 'food',
+    },
+  },
+  {
+    author: 'haneul',
+    ageHours: 49,
+    favoriteCount: 11,
+    fields: {
+      ...BANGKOK,
+      neighborhood: '프롬퐁',
+      title: '아이가 아플 때 병원 가기 전에 챙길 것',
+      body: '여권과 보험 증서를 챙기고, 한국어 통역이 있는 시간인지 전화로 물어보세요. 영문 진단서와 영수증은 그날 받아 두는 게 편해요.',
+      topic: 'health',
+    },
+  },
+  {
+    author: 'sujin',
+    ageHours: 4,
+    favoriteCount: 10,
+    pictures: [{ scene: 'vang-vieng-balloons' }],
+    fields: {
+      ...VIENTIANE,
+      neighborhood: '짠타부리',
+      title: '방비엥 가는 기차표는 미리 사 두세요',
+      body: '주말 표는 금방 매진돼요. 역에서 여권과 짐을 검사하니 한 시간 전에는 도착하세요. 스프레이와 칼은 못 가져가요.',
+      topic: 'transport',
+    },
+    comments: [['resident', '역이 시내에서 멀어요. 차로 40분은 잡으세요.']],
+  },
+  {
+    author: 'daniel',
+    ageHours: 6,
+    favoriteCount: 7,
+    fields: {
+      ...DA_NANG,
+      neighborhood: 'An Thuong',
+      title: 'Check every letter of your e-visa',
+      body: 'My friend left out his middle name and the airline wouldn’t board him. Compare the name, birth date and port of entry with your passport and ticket.',
+      topic: 'visa',
+    },
+    comments: [['linh', 'Apply early before Tet, when the offices close.']],
+  },
+  {
+    author: 'doyun',
+    ageHours: 23,
+    favoriteCount: 9,
+    pictures: [{ scene: 'dragon-bridge' }],
+    fields: {
+      ...DA_NANG,
+      neighborhood: '한강',
+      title: '용다리 불쇼 볼 때 자리 팁',
+      body: '주말 밤 9시에 시작해요. 용 머리 바로 앞은 물을 맞으니 강변 쪽에서 보세요.',
+      topic: 'dailyLife',
+    },
+  },
+];
