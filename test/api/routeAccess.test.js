@@ -1,0 +1,78 @@
+// Calls every route as five callers. Each table in routeAccess/ maps "METHOD /path" to:
+// - `expected`: the status for `guest`, `user`, `otherUser`, `owner` and `admin`
+// - optional `prepareRequest({ server, user, otherUser, owner, admin })`: creates the records, and
+//   returns `{ params, query, body, configureRequest }`, all optional
+//
+// `owner` owns the record, `user` deals with it (a customer, a chat partner), and `otherUser` has
+// no relation to it. Every call gets new accounts and records. `configureRequest(request)` receives
+// the supertest request, for multipart fields or headers.
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { listRoutes } from '@majung/backend/routes/createRouter.js';
+import { importDirectory } from '@majung/backend/utils/importDirectory.js';
+import { setUpTestServer } from '../support/testServer.js';
+
+const CALLER_NAMES = ['guest', 'user', 'otherUser', 'owner', 'admin'];
+
+const tables = await importDirectory(new URL('./routeAccess/', import.meta.url), 'Access.js');
+const entries = tables.flatMap(Object.entries);
+const server = await setUpTestServer();
+
+async function createCallers() {
+  const [user, otherUser, owner, admin] = await Promise.all(
+    ['user', 'user', 'user', 'admin'].map((role) => server.createUser({ role })),
+  );
+  return { guest: server.guest, user, otherUser, owner, admin };
+}
+
+function sendRequest(caller, routeName, { params, query = {}, body, configureRequest } = {}) {
+  const [method, pathPattern] = routeName.split(' ');
+  const path = pathPattern.replace(/:(\w+)/g, (_match, name) => {
+    assert.ok(params?.[name] !== undefined, `prepareRequest returned no params.${name}`);
+    return encodeURIComponent(params[name]);
+  });
+  const request = caller[method.toLowerCase()](path).query(query);
+  configureRequest?.(request);
+  return body ? request.send(body) : request;
+}
+
+test('no route is missing from the tables', async () => {
+  const routes = await listRoutes();
+  const routeNames = routes.map(({ method, path }) => `${method.toUpperCase()} ${path}`);
+  const listedNames = entries.map(([routeName]) => routeName);
+  const missingNames = routeNames.filter((routeName) => !listedNames.includes(routeName));
+  assert.deepEqual(missingNames, []);
+});
+
+for (const [routeName, { expected, prepareRequest }] of entries) {
+  test(`${routeName} answers each caller as expected`, async () => {
+    const statusByCaller = {};
+    for (const callerName of CALLER_NAMES) {
+      const callers = await createCallers();
+      const request = await prepareRequest?.({ server, ...callers });
+      const { status } = await sendRequest(callers[callerName], routeName, request);
+      statusByCaller[callerName] = status;
+    }
+    assert.deepEqual(statusByCaller, expected);
+  });
+}
+
+const adminEntries = entries.filter(([routeName]) => routeName.includes(' /admin/'));
+for (const [routeName, { prepareRequest }] of adminEntries) {
+  test(`${routeName} refuses a demoted admin's old token`, async () => {
+    const callers = await createCallers();
+    const request = await prepareRequest?.({ server, ...callers });
+    await server.database('users').where({ id: callers.admin.id }).update({ role: 'user' });
+    assert.equal((await sendRequest(callers.admin, routeName, request)).status, 403);
+  });
+}
+
+const adminWriteEntries = adminEntries.filter(([routeName]) => !routeName.startsWith('GET '));
+for (const [routeName, { prepareRequest }] of adminWriteEntries) {
+  test(`${routeName} adds an audit entry`, async () => {
+    const request = await prepareRequest?.({ server, ...(await createCallers()) });
+    const admin = await server.createUser({ role: 'admin' });
+    await sendRequest(admin, routeName, request);
+    assert.ok(await server.database('auditEntries').where({ adminId: admin.id }).first());
+  });
+}

@@ -1,0 +1,18 @@
+/** Follows `nextCursor` to the end of a list and returns its pages. */
+export async function fetchAllPages(client, path, query) {
+  const pages = [];
+  do {
+    const cursor = pages.at(-1)?.nextCursor;
+    const { body } = await client
+      .get(path)
+      .query({ ...query, cursor })
+      .expect(200);
+    pages.push(body);
+  } while (pages.at(-1).nextCursor);
+  return pages;
+}
+
+export async function fetchAllIds(client, path, query) {
+  const pages = await fetchAllPages(client, path, query);
+  return pages.flatMap(({ items }) => items.map(({ id }) => id));
+}
