@@ -1,0 +1,50 @@
+import App from '@majung/mobile/App.js';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { buildOnboardedStorage } from '../../support/phoneStorage.js';
+import { createTestPhone } from './testPhone.js';
+
+async function renderApp({ adapters, simulator }) {
+  simulator.setState({ channelNames: undefined });
+  render(<App deviceAdapters={adapters} />);
+  // The channels are registered once navigation is ready.
+  await waitFor(() => expect(simulator.getState().channelNames).toBeDefined(), {
+    timeout: 100_000,
+  });
+}
+
+/**
+ * Renders the whole app against `server`: as a guest, as `user`, or with `isFreshInstall` before
+ * onboarding. Returns the phone of `createTestPhone` with `openLink`, `setConditions` and `restart`.
+ */
+export async function launchApp(server, { user, settings, conditions, link, isFreshInstall } = {}) {
+  const phone = createTestPhone(server.url, conditions);
+  if (!isFreshInstall) {
+    const { storageValues, secureValues } = buildOnboardedStorage({ user, settings });
+    await AsyncStorage.multiSet(Object.entries(storageValues));
+    for (const [key, value] of Object.entries(secureValues)) phone.secureValues.set(key, value);
+  }
+
+  const openLink = (path) =>
+    act(async () => phone.simulator.getState().tapNotification({ link: path }));
+  await renderApp(phone);
+  if (link) await openLink(link);
+
+  return {
+    ...phone,
+    openLink,
+    setConditions: (changes) => act(async () => phone.simulator.setState(changes)),
+
+    /** A cold start under changed `conditions`: only what the app has stored survives. */
+    async restart(changes = {}) {
+      screen.unmount();
+      phone.simulator.setState(changes);
+      await renderApp(phone);
+    },
+  };
+}
+
+/** Waits until the persisted query cache, which is written at most once a second, holds `text`. */
+export async function waitForPersistedCache(text) {
+  await waitFor(async () => expect(await AsyncStorage.getItem('queryCache')).toContain(text));
+}
