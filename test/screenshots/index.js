@@ -1,15 +1,15 @@
-// Usage: npm run screenshots -- [GROUP...] [--name REGEX] [--language ko|en] [--size regular|small]
+// Usage: npm run screenshots -- [GROUP...] [--name REGEX] [--language ko|en]
+//   [--size regular|small|large-text] [--skip-build]
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
-import { importDirectory } from '@majung/backend/utils/importDirectory.js';
 import { APP_LANGUAGES } from '@majung/common/schemas/primitives.js';
-import { VIEWPORTS } from '../browser/support/browserApp.js';
 import { startBrowserEnvironment } from '../browser/support/browserEnvironment.js';
 import { buildPreview } from '../browser/support/previewBuild.js';
 import { PROJECT_DIRECTORY } from '../support/runExpo.js';
-import { captureScenario } from './captureScenario.js';
-import { listUncoveredRoutes } from './routeCoverage.js';
+import { captureScenario, SIZES } from './captureScenario.js';
+import { listCoverageGaps } from './routeCoverage.js';
+import { loadScenarioGroups } from './scenarioGroups.js';
 
 const CONCURRENCY = Math.min(availableParallelism(), 4);
 
@@ -18,7 +18,7 @@ const { values: options, positionals: groupNames } = parseArgs({
   options: {
     name: { type: 'string', default: '' },
     language: { type: 'string', multiple: true, default: APP_LANGUAGES },
-    size: { type: 'string', multiple: true, default: Object.keys(VIEWPORTS) },
+    size: { type: 'string', multiple: true, default: Object.keys(SIZES) },
     'skip-build': { type: 'boolean', default: false },
   },
 });
@@ -28,12 +28,11 @@ function reportProblems(problems) {
   if (problems.length > 0) process.exitCode = 1;
 }
 
-/** A group is `{ name, seeds, scenarios }`, and has a database of its own. */
 async function captureGroup({ name, seeds, scenarios }) {
   const outputDirectory = path.join(PROJECT_DIRECTORY, 'screenshots', name);
   const variants = options.language.map((language) => ({
     language,
-    sizes: options.size,
+    sizes: Object.keys(SIZES).filter((size) => options.size.includes(size)),
     outputDirectory,
   }));
   const selectedScenarios = scenarios.filter((scenario) =>
@@ -47,7 +46,6 @@ async function captureGroup({ name, seeds, scenarios }) {
       for (const variant of variants) {
         const problems = await captureScenario(environment, scenario, variant);
         reportProblems(problems.map((problem) => `${name}/${problem}`));
-        if (problems.length > 0) break;
       }
     }
   } finally {
@@ -56,12 +54,8 @@ async function captureGroup({ name, seeds, scenarios }) {
   console.log(`${selectedScenarios.length} scenarios in screenshots/${name}`);
 }
 
-const groups = await importDirectory(new URL('./scenarios/', import.meta.url), 'Scenarios.js');
-if (groupNames.length === 0) {
-  reportProblems(
-    listUncoveredRoutes(groups).map((route) => `No scenario shows the route ${route}`),
-  );
-}
+const groups = await loadScenarioGroups();
+if (groupNames.length === 0) reportProblems(listCoverageGaps(groups));
 if (!options['skip-build']) await buildPreview();
 
 const pendingGroups = groups.filter(

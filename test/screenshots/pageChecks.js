@@ -24,6 +24,42 @@ export function listOverflowingTexts() {
     .map((element) => element.textContent || element.ariaLabel);
 }
 
+/** Returns each text that is taller than a painted or clipping box around it. */
+export function listClippedTexts() {
+  const TOLERANCE = 2;
+
+  function isClippedBy(box, textRect) {
+    const { overflowY, backgroundColor, position } = getComputedStyle(box);
+    if (['auto', 'scroll'].includes(overflowY)) return false;
+    const { top, bottom } = box.getBoundingClientRect();
+    const hasVisibleEdge = overflowY === 'hidden' || backgroundColor !== 'rgba(0, 0, 0, 0)';
+    const isOutside = textRect.top < top - TOLERANCE || textRect.bottom > bottom + TOLERANCE;
+    if (hasVisibleEdge && isOutside) return true;
+    return position === 'relative' && isClippedBy(box.parentElement, textRect);
+  }
+
+  return [...document.querySelectorAll('div[dir="auto"]')]
+    .filter((element) => element.checkVisibility() && /[\p{L}\p{N}]/u.test(element.textContent))
+    .filter((element) => !element.closest('[aria-hidden="true"], [data-pannable]'))
+    .filter((element) => isClippedBy(element.parentElement, element.getBoundingClientRect()))
+    .map((element) => element.textContent);
+}
+
+/** Enlarges all text but icons, as the phone's text size setting does. */
+export function scaleText(fontScale) {
+  const originals = [...document.querySelectorAll('[dir="auto"], [dir="auto"] span')].map(
+    (element) => {
+      const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
+      return { element, fontFamily, fontSize, lineHeight };
+    },
+  );
+  for (const { element, fontFamily, fontSize, lineHeight } of originals) {
+    if (fontFamily === 'ionicons') continue;
+    element.style.fontSize = `calc(${fontSize} * ${fontScale})`;
+    if (lineHeight !== 'normal') element.style.lineHeight = `calc(${lineHeight} * ${fontScale})`;
+  }
+}
+
 /** Returns the markup of each control that a screen reader could not name. */
 export function listUnlabeledControls() {
   const hasName = (element) => element.ariaLabel || /[\p{L}\p{N}]/u.test(element.textContent);
