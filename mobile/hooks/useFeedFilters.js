@@ -6,7 +6,7 @@ const needsPosition = ({ sort, radiusKm }) => sort === 'distance' || Boolean(rad
 
 /**
  * Holds the `filters` that the user chose, and derives the `feedOptions` for `usePostFeed`. When they
- * need a position and there is none, the feed is the popular one and `positionFailure` says why.
+ * need a position and there is none, the feed is the popular one and `isFallbackFeed` is true.
  */
 export function useFeedFilters() {
   const [filters, setFilters] = useState({ sort: 'latest', category: null, radiusKm: null });
@@ -26,8 +26,7 @@ export function useFeedFilters() {
       ? { ...filters, sort: 'popular', radiusKm: null, enabled: !isLocating }
       : { ...filters, position: needsPosition(filters) ? position : null },
     position,
-    positionFailure: isPositionMissing && !isLocating ? status : null,
+    isFallbackFeed: isPositionMissing && !isLocating,
     updateFilters,
-    retryPosition: positionRequest.mutate,
   };
 }

@@ -1,5 +1,4 @@
 import { getCountryName } from '@majung/common/rules/countryNames.js';
-import { groupDigits } from '@majung/common/rules/money.js';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useChatLauncher } from '../../hooks/useChatLauncher.js';
@@ -11,19 +10,7 @@ import Button from '../ui/Button.js';
 import Column from '../ui/Column.js';
 import Flag from '../ui/Flag.js';
 import Row from '../ui/Row.js';
-
-function Statistic({ count, label }) {
-  return (
-    <Column accessible gap="none" align="center" style={styles.statistic}>
-      <AppText variant="heading" isNumeric>
-        {groupDigits(count)}
-      </AppText>
-      <AppText variant="caption" color="textSecondary">
-        {label}
-      </AppText>
-    </Column>
-  );
-}
+import Statistic from '../ui/Statistic.js';
 
 export default function PublicProfileHeader({ profile, isOwn }) {
   const { t, language, formatInstant } = useLocale();
@@ -64,7 +51,7 @@ export default function PublicProfileHeader({ profile, isOwn }) {
       <Row gap="md">
         <Statistic count={profile.postCount} label={t('profile.posts')} />
         <Statistic count={profile.likeCount} label={t('profile.likes')} />
-        <Button isSmall flex={1} {...buttonProps} />
+        <Button isSmall flex={2} {...buttonProps} />
       </Row>
     </Column>
   );
@@ -73,5 +60,4 @@ export default function PublicProfileHeader({ profile, isOwn }) {
 const styles = StyleSheet.create({
   header: { padding: spacing.lg, paddingBottom: spacing.sm, backgroundColor: colors.surface },
   summary: { flex: 1 },
-  statistic: { minWidth: 64 },
 });

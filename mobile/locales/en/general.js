@@ -32,6 +32,7 @@ export default {
     search: 'Search',
     signIn: 'Sign in',
     tryAgain: 'Try again',
+    useLocation: 'Use location',
   },
   states: {
     loading: 'Loading',

@@ -26,6 +26,7 @@ export default {
     search: '검색',
     signIn: '로그인',
     tryAgain: '다시 시도',
+    useLocation: '위치 켜기',
   },
   states: {
     loading: '불러오는 중',

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import FeedHeader from '../../components/explore/FeedHeader.js';
-import FeedLocationNotice from '../../components/explore/FeedLocationNotice.js';
 import ReelPager from '../../components/explore/ReelPager.js';
 import ReelSkeleton from '../../components/explore/ReelSkeleton.js';
 import { reelStyles } from '../../components/explore/reelStyles.js';
 import CacheAgeBanner from '../../components/ui/CacheAgeBanner.js';
 import EmptyState from '../../components/ui/EmptyState.js';
+import LocationNotice from '../../components/ui/LocationNotice.js';
 import QueryState from '../../components/ui/QueryState.js';
 import { useDisclosure } from '../../hooks/useDisclosure.js';
 import { useFeedFilters } from '../../hooks/useFeedFilters.js';
@@ -18,10 +18,16 @@ export default function ExploreScreen({ navigation }) {
   const { t } = useLocale();
   const filterSheet = useDisclosure();
   const [height, setHeight] = useState(useWindowDimensions().height);
-  const { filters, feedOptions, position, positionFailure, updateFilters, retryPosition } =
-    useFeedFilters();
+  const { filters, feedOptions, position, isFallbackFeed, updateFilters } = useFeedFilters();
   const query = usePostFeed(feedOptions);
 
+  const locationNotice = isFallbackFeed && (
+    <LocationNotice
+      isBanner={!filterSheet.isOpen}
+      permissionMessage={t('feed.locationDenied')}
+      unavailableMessage={t('feed.locationUnavailable')}
+    />
+  );
   const emptyState =
     filters.category || feedOptions.radiusKm
       ? {
@@ -65,14 +71,12 @@ export default function ExploreScreen({ navigation }) {
       </QueryState>
       <FeedHeader filters={filters} onChange={updateFilters} onFiltersPress={filterSheet.open}>
         <CacheAgeBanner query={query} />
-        {!filterSheet.isOpen && (
-          <FeedLocationNotice isBanner failure={positionFailure} onRetry={retryPosition} />
-        )}
+        {!filterSheet.isOpen && locationNotice}
       </FeedHeader>
       {filterSheet.isOpen && (
         <FeedFilterSheet
           filters={filters}
-          locationNotice={<FeedLocationNotice failure={positionFailure} onRetry={retryPosition} />}
+          locationNotice={locationNotice}
           onChange={updateFilters}
           onClose={filterSheet.close}
         />
