@@ -1,5 +1,5 @@
 // Day.js's timezone plugin is unreliable on Hermes, so conversions use Intl.DateTimeFormat.
-import { MINUTE_MS } from './dates.js';
+import { DAY_MS, MINUTE_MS } from './dates.js';
 
 const formatterByTimeZone = new Map();
 
@@ -41,16 +41,46 @@ export function getZonedDate(instant, timeZone) {
   return getZonedDateTime(instant, timeZone).date;
 }
 
+/** Returns the milliseconds at which a clock in UTC shows `date` and `time`. */
+function parseWallClock(date, time) {
+  return Date.parse(`${date}T${time}:00Z`);
+}
+
 export function getUtcOffsetMinutes(instant, timeZone) {
   const { date, time } = getZonedDateTime(instant, timeZone);
-  const wallClockMinutes = Date.parse(`${date}T${time}:00Z`) / MINUTE_MS;
+  const wallClockMinutes = parseWallClock(date, time) / MINUTE_MS;
   return wallClockMinutes - Math.floor(new Date(instant).getTime() / MINUTE_MS);
 }
 
 /** Returns the Date at which the wall clock of `timeZone` shows `date` and `time` (`HH:mm`). */
 export function getZonedInstant(date, time, timeZone) {
-  const wallClockMs = Date.parse(`${date}T${time}:00Z`);
+  const wallClockMs = parseWallClock(date, time);
   const estimateMs = wallClockMs - getUtcOffsetMinutes(wallClockMs, timeZone) * MINUTE_MS;
   // The second pass corrects an estimate that lies across a daylight-saving transition.
   return new Date(wallClockMs - getUtcOffsetMinutes(estimateMs, timeZone) * MINUTE_MS);
+}
+
+/** Returns the UTC offset of all of `date`, or null when it changes within a day of that date. */
+function findConstantOffsetMinutes(date, timeZone) {
+  const midnightMs = parseWallClock(date, '00:00');
+  const offsetBefore = getUtcOffsetMinutes(midnightMs - DAY_MS, timeZone);
+  const offsetAfter = getUtcOffsetMinutes(midnightMs + 2 * DAY_MS, timeZone);
+  return offsetBefore === offsetAfter ? offsetBefore : null;
+}
+
+/**
+ * Returns `{ at, time }` for each of `times` on `date`, without those that daylight saving skips.
+ * Intl is slow, so only a date beside a transition converts each time separately.
+ */
+export function listZonedInstants(date, times, timeZone) {
+  const offsetMinutes = findConstantOffsetMinutes(date, timeZone);
+  if (offsetMinutes !== null) {
+    return times.map((time) => ({
+      at: new Date(parseWallClock(date, time) - offsetMinutes * MINUTE_MS),
+      time,
+    }));
+  }
+  return times
+    .map((time) => ({ at: getZonedInstant(date, time, timeZone), time }))
+    .filter(({ at, time }) => getZonedDateTime(at, timeZone).time === time);
 }

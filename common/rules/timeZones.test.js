@@ -8,6 +8,7 @@ import {
   getZonedDate,
   getZonedDateTime,
   getZonedInstant,
+  listZonedInstants,
 } from './timeZones.js';
 
 test('one instant has different dates in Toronto and Bangkok', () => {
@@ -39,4 +40,15 @@ test('a wall clock survives conversion to an instant and back', () => {
       assert.deepEqual(getZonedDateTime(getZonedInstant(date, time, zone), zone), { date, time });
     },
   );
+});
+
+test('times on either side of a transition have different offsets', () => {
+  assert.deepEqual(listZonedInstants('2027-11-07', ['00:00', '12:00'], 'America/Toronto'), [
+    { at: new Date('2027-11-07T00:00-04:00'), time: '00:00' },
+    { at: new Date('2027-11-07T12:00-05:00'), time: '12:00' },
+  ]);
+});
+
+test('a time that daylight saving skips has no instant', () => {
+  assert.deepEqual(listZonedInstants('2027-03-14', ['02:30'], 'America/Toronto'), []);
 });

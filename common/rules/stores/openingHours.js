@@ -6,9 +6,9 @@ import { getZonedDateTime } from '../timeZones.js';
 export const MINUTES_PER_DAY = 1440;
 const MINUTES_PER_WEEK = 7 * MINUTES_PER_DAY;
 
-function parseMinuteOfDay(time) {
+function getMinuteOfWeek(weekday, time) {
   const [hour, minute] = time.split(':').map(Number);
-  return hour * 60 + minute;
+  return weekday * MINUTES_PER_DAY + hour * 60 + minute;
 }
 
 /** Returns the `HH:mm` of a minute counted from any midnight. */
@@ -20,8 +20,8 @@ export function formatMinuteOfDay(minuteIndex) {
 /** A period that passes Saturday's midnight becomes two ranges. */
 function convertPeriodToRanges({ weekday, opensAt, closesAt }) {
   const closingWeekday = closesAt > opensAt ? weekday : weekday + 1;
-  const start = weekday * MINUTES_PER_DAY + parseMinuteOfDay(opensAt);
-  const end = closingWeekday * MINUTES_PER_DAY + parseMinuteOfDay(closesAt);
+  const start = getMinuteOfWeek(weekday, opensAt);
+  const end = getMinuteOfWeek(closingWeekday, closesAt);
   if (end <= MINUTES_PER_WEEK) return [{ start, end }];
   return [
     { start, end: MINUTES_PER_WEEK },
@@ -42,6 +42,19 @@ export function listOpenRanges(hours) {
   return mergedRanges;
 }
 
+/** Returns each `HH:mm` of `date` that is a multiple of `intervalMinutes` and within `hours`. */
+export function listOpenTimes(hours, date, intervalMinutes) {
+  const ranges = listOpenRanges(hours);
+  const dayStart = getWeekdayIndex(date) * MINUTES_PER_DAY;
+  const minutesOfWeek = Array.from(
+    { length: MINUTES_PER_DAY / intervalMinutes },
+    (_value, index) => dayStart + index * intervalMinutes,
+  );
+  return minutesOfWeek
+    .filter((minute) => ranges.some(({ start, end }) => start <= minute && minute < end))
+    .map(formatMinuteOfDay);
+}
+
 /**
  * Returns `{ isOpen: true, closesAt }`, where `closesAt` is null when the store stays open for 24
  * hours or more, or `{ isOpen: false, opensAt, daysUntilOpening }`.
@@ -49,7 +62,7 @@ export function listOpenRanges(hours) {
 export function getOpeningStatus({ hours, timeZone }, instant) {
   const { date, time } = getZonedDateTime(instant, timeZone);
   const weekday = getWeekdayIndex(date);
-  const minuteOfWeek = weekday * MINUTES_PER_DAY + parseMinuteOfDay(time);
+  const minuteOfWeek = getMinuteOfWeek(weekday, time);
   const ranges = listOpenRanges(hours);
   const range = ranges.find(({ end }) => end > minuteOfWeek);
 

@@ -1,7 +1,7 @@
 import { ApiError } from '../../ApiError.js';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../dates.js';
-import { getZonedInstant } from '../timeZones.js';
-import { formatMinuteOfDay, getOpeningStatus, MINUTES_PER_DAY } from './openingHours.js';
+import { addDays, DAY_MS, HOUR_MS, MINUTE_MS } from '../dates.js';
+import { getZonedDate, listZonedInstants } from '../timeZones.js';
+import { getOpeningStatus, listOpenTimes } from './openingHours.js';
 
 const MIN_LEAD_MINUTES = 30;
 const SLOT_INTERVAL_MINUTES = 30;
@@ -10,16 +10,25 @@ export const CANCELLATION_NOTICE_HOURS = 2;
 /** A reservation stays upcoming for this long after its time, for a party that arrives late. */
 export const ARRIVAL_GRACE_MS = HOUR_MS;
 
-/** Returns the ApiError for a time that cannot be booked, or null. Seconds of `now` do not count. */
+/** Seconds of `now` do not count, so 12:01 can be booked throughout 11:31. */
+function getBookablePeriod(now) {
+  const currentMinuteMs = Math.floor(now / MINUTE_MS) * MINUTE_MS;
+  return {
+    earliestMs: currentMinuteMs + MIN_LEAD_MINUTES * MINUTE_MS,
+    latestMs: currentMinuteMs + MAX_RESERVATION_LEAD_DAYS * DAY_MS,
+  };
+}
+
+/** Returns the ApiError for a time that cannot be booked, or null. */
 export function findReservationTimeRefusal(business, at, now) {
-  const leadMs = at - Math.floor(now / MINUTE_MS) * MINUTE_MS;
+  const { earliestMs, latestMs } = getBookablePeriod(now);
   const createRefusal = (code, problem, details) =>
     new ApiError(code, `at ${at.toISOString()} is ${problem}`, details);
-  if (leadMs < MIN_LEAD_MINUTES * MINUTE_MS) {
+  if (at < earliestMs) {
     const minutes = MIN_LEAD_MINUTES;
     return createRefusal('RESERVATION_TOO_SOON', `less than ${minutes} minutes ahead`, { minutes });
   }
-  if (leadMs > MAX_RESERVATION_LEAD_DAYS * DAY_MS) {
+  if (at > latestMs) {
     const days = MAX_RESERVATION_LEAD_DAYS;
     return createRefusal('RESERVATION_TOO_FAR_AHEAD', `more than ${days} days ahead`, { days });
   }
@@ -28,12 +37,21 @@ export function findReservationTimeRefusal(business, at, now) {
 }
 
 /** Returns the bookable `{ at, time }` slots of `date` in the store's time zone. */
-export function listReservationSlots(business, date, now) {
-  const slots = Array.from({ length: MINUTES_PER_DAY / SLOT_INTERVAL_MINUTES }, (_value, index) => {
-    const time = formatMinuteOfDay(index * SLOT_INTERVAL_MINUTES);
-    return { at: getZonedInstant(date, time, business.timeZone), time };
+export function listReservationSlots({ hours, timeZone }, date, now) {
+  const { earliestMs, latestMs } = getBookablePeriod(now);
+  const openTimes = listOpenTimes(hours, date, SLOT_INTERVAL_MINUTES);
+  return listZonedInstants(date, openTimes, timeZone).filter(
+    ({ at }) => at >= earliestMs && at <= latestMs,
+  );
+}
+
+/** Returns `{ date, hasSlots }` for the seven days from the store's today. */
+export function listReservationWeek(business, now) {
+  const today = getZonedDate(now, business.timeZone);
+  return Array.from({ length: 7 }, (_value, dayOffset) => {
+    const date = addDays(today, dayOffset);
+    return { date, hasSlots: listReservationSlots(business, date, now).length > 0 };
   });
-  return slots.filter(({ at }) => !findReservationTimeRefusal(business, at, now));
 }
 
 /** Returns the last instant at which a customer may cancel a confirmed reservation. */
