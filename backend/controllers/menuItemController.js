@@ -1,12 +1,15 @@
 import { requireRecord } from '@majung/common/ApiError.js';
-import { createMenuItemFormSchema } from '@majung/common/schemas/businessSchemas.js';
+import {
+  createMenuItemFormSchema,
+  MAX_MENU_ITEM_COUNT,
+} from '@majung/common/schemas/businessSchemas.js';
 import { parseInput } from '@majung/common/schemas/parseInput.js';
+import intersection from 'lodash-es/intersection.js';
+import union from 'lodash-es/union.js';
 import { refreshSearchColumns } from '../models/businessModel.js';
 import { toSinglePage } from '../models/fragments/pagination.js';
 import * as menuItemModel from '../models/menuItemModel.js';
 import * as businessService from '../services/stores/businessService.js';
-
-const MAX_MENU_ITEM_COUNT = 300;
 
 async function requireMenuItem(database, id) {
   return requireRecord(await menuItemModel.findMenuItem(database, id), `Menu item ${id}`);
@@ -29,7 +32,7 @@ function parseMenuItemFields(business, fields) {
   );
 }
 
-async function saveDerivedRecords(transaction, context, { business, id, fields }) {
+async function saveMenuItemDerivedRecords(transaction, context, { business, id, fields }) {
   const { photoId, name, localName, description, section } = fields;
   await businessService.setPhoto(transaction, {
     photoId,
@@ -64,7 +67,7 @@ export async function createMenuItem({ viewer, params, body: { clientId, ...fiel
     if (isNew) {
       const itemCount = await menuItemModel.countMenuItems(transaction, business.id);
       businessService.checkRecordLimit('menu items', itemCount, MAX_MENU_ITEM_COUNT);
-      await saveDerivedRecords(transaction, context, { business, id, fields });
+      await saveMenuItemDerivedRecords(transaction, context, { business, id, fields });
     }
     return id;
   });
@@ -74,16 +77,38 @@ export async function createMenuItem({ viewer, params, body: { clientId, ...fiel
 export async function updateMenuItem({ viewer, params: { id }, body: fields }, context) {
   await context.database.transaction(async (transaction) => {
     const business = await lockMenuItemBusiness(transaction, id, viewer);
-    await menuItemModel.updateMenuItem(transaction, id, parseMenuItemFields(business, fields));
-    await saveDerivedRecords(transaction, context, { business, id, fields });
+    const { section } = await requireMenuItem(transaction, id);
+    const changes = parseMenuItemFields(business, fields);
+    await menuItemModel.updateMenuItem(transaction, id, changes);
+    // Sections sort by their first dish, so the old index could move the new section.
+    if (changes.section !== undefined && changes.section !== section)
+      await menuItemModel.moveMenuItemToEnd(transaction, id);
+    await saveMenuItemDerivedRecords(transaction, context, { business, id, fields });
   });
   return loadMenuItem(context, id);
+}
+
+/** Another phone may have changed the menu, so unknown ids are ignored and omitted dishes come last. */
+export async function sortMenuItems({ viewer, params, body: { menuItemIds } }, context) {
+  await context.database.transaction(async (transaction) => {
+    await businessService.lockOwnBusiness(transaction, params.id, viewer);
+    const currentIds = (await menuItemModel.listMenuItems(transaction, params.id)).map(
+      ({ id }) => id,
+    );
+    const sortedIds = union(intersection(menuItemIds, currentIds), currentIds);
+    await menuItemModel.updateSortIndexes(transaction, sortedIds);
+  });
+  return listMenuItems({ viewer, params }, context);
 }
 
 export async function deleteMenuItem({ viewer, params: { id } }, context) {
   await context.database.transaction(async (transaction) => {
     const business = await lockMenuItemBusiness(transaction, id, viewer);
     await menuItemModel.deleteMenuItem(transaction, id);
-    await saveDerivedRecords(transaction, context, { business, id, fields: { photoId: null } });
+    await saveMenuItemDerivedRecords(transaction, context, {
+      business,
+      id,
+      fields: { photoId: null },
+    });
   });
 }

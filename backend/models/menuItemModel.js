@@ -31,6 +31,21 @@ export async function updateMenuItem(database, id, changes) {
   if (Object.keys(changes).length > 0) await database('menuItems').where({ id }).update(changes);
 }
 
+/** `menuItemIds` is a store's whole menu. The identity column numbers a later dish above them all. */
+export async function updateSortIndexes(database, menuItemIds) {
+  await queryRows(
+    database,
+    `UPDATE menu_items SET sort_index = sorted.sort_index
+     FROM unnest(CAST(:menuItemIds AS uuid[])) WITH ORDINALITY AS sorted (id, sort_index)
+     WHERE menu_items.id = sorted.id`,
+    { menuItemIds },
+  );
+}
+
+export async function moveMenuItemToEnd(database, id) {
+  await queryRows(database, 'UPDATE menu_items SET sort_index = DEFAULT WHERE id = :id', { id });
+}
+
 export async function deleteMenuItem(database, id) {
   await database('menuItems').where({ id }).delete();
 }

@@ -72,6 +72,13 @@ export default [
     controller: menuItemController.createMenuItem,
   },
   {
+    method: 'put',
+    path: '/businesses/:id/menu-sort-order',
+    ...userRecordRoute,
+    body: schemas.menuSortSchema,
+    controller: menuItemController.sortMenuItems,
+  },
+  {
     method: 'patch',
     path: '/menu-items/:id',
     ...userRecordRoute,

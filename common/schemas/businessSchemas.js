@@ -33,6 +33,7 @@ export const BUSINESS_CATEGORIES = [
 ];
 export const BUSINESS_SERVICES = ['delivery', 'takeout', 'reservation'];
 export const BUSINESS_STATUSES = ['pending', 'approved', 'rejected', 'suspended'];
+export const MAX_MENU_ITEM_COUNT = 300;
 const MAX_OPENING_PERIOD_COUNT = 21;
 
 export const phoneTextSchema = createTextSchema({ max: 40 });
@@ -136,6 +137,7 @@ export function createMenuItemFormSchema({ currency }) {
 
 export const menuItemCreationSchema = menuItemFieldsSchema.extend({ clientId: idSchema });
 export const menuItemUpdateSchema = menuItemFieldsSchema.partial();
+export const menuSortSchema = z.object({ menuItemIds: z.array(idSchema).max(MAX_MENU_ITEM_COUNT) });
 
 export const promotionFormSchema = z
   .object({ text: createTextSchema({ max: 120 }), startDate: dateSchema, endDate: dateSchema })

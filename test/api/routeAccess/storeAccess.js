@@ -71,6 +71,9 @@ export default {
   'POST /businesses/:id/menu-items': defineAccess(allowOwner(201), {
     buildBody: () => ({ clientId: randomUUID(), name: 'Bibimbap', price: '200' }),
   }),
+  'PUT /businesses/:id/menu-sort-order': defineAccess(allowOwner(), {
+    buildBody: ({ store }) => ({ menuItemIds: [store.menuItem.id] }),
+  }),
   'PATCH /menu-items/:id': defineAccess(allowOwner(), {
     createRecord: getMenuItem,
     buildBody: () => ({ price: '1' }),
