@@ -36,7 +36,7 @@ async function parseBusinessFields(database, fields, business) {
   return { ...parseInput(schema.omit({ photoId: true }).partial(), fields, 'body'), ...region };
 }
 
-async function saveDerivedRecords(transaction, context, { business, fields, viewer }) {
+async function saveBusinessDerivedRecords(transaction, context, { business, fields, viewer }) {
   const { photoId, name, specialty, description, address } = fields;
   await businessService.setPhoto(transaction, {
     photoId,
@@ -71,7 +71,7 @@ async function saveBusinessChanges(transaction, context, { business, fields, vie
   await businessModel.updateBusiness(transaction, business.id, columns);
   if (columns.timeZone)
     await refreshPromotionPeriods(transaction, business.id, context.clock.now());
-  await saveDerivedRecords(transaction, context, { business, fields, viewer });
+  await saveBusinessDerivedRecords(transaction, context, { business, fields, viewer });
 }
 
 async function loadManagedPage(context, viewer, query) {
@@ -119,7 +119,11 @@ export async function createBusiness({ viewer, body: { clientId, ...fields } }, 
       createdAt: clock.now(),
     });
     if (isNew) {
-      await saveDerivedRecords(transaction, context, { business: { id, ownerId }, fields, viewer });
+      await saveBusinessDerivedRecords(transaction, context, {
+        business: { id, ownerId },
+        fields,
+        viewer,
+      });
       await businessModel.grantBusinessRole(transaction, ownerId);
     }
     return id;

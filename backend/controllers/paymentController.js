@@ -4,7 +4,7 @@ import QRCode from 'qrcode';
 import { findBusinessSettings } from '../models/businessModel.js';
 import { findOrder, lockOrder } from '../models/orderModel.js';
 import { buildBankQrPayload } from '../services/stores/bankQr.js';
-import { notifyCustomer } from '../services/stores/orderService.js';
+import { notifyCustomerOfOrder } from '../services/stores/orderService.js';
 import * as paymentService from '../services/stores/paymentService.js';
 import { requireParty } from '../services/stores/storeRequestService.js';
 import { getOrder } from './orderController.js';
@@ -41,7 +41,7 @@ export async function confirmPayment({ viewer, params, body: { paymentStatus } }
     const isDirectRefundDue = order.paymentStatus === 'refundDue' && order.paymentMethod !== 'card';
     if (paymentStatus === 'paid' && canConfirmPayment(order)) {
       await paymentService.recordPayment(transaction, context, order);
-      await notifyCustomer(transaction, context, order, 'orderPaid');
+      await notifyCustomerOfOrder(transaction, context, order, 'orderPaid');
     } else if (paymentStatus === 'refunded' && isDirectRefundDue) {
       await paymentService.recordRefund(transaction, context, order);
     } else {

@@ -17,7 +17,7 @@ function useStatusRefetch(query) {
 }
 
 /** `sendRequest` resolves to the changed store or dish, which replaces its cached copies at once. */
-function useRecordMutation(sendRequest, options) {
+function useStoreMutation(sendRequest, options) {
   const queryClient = useQueryClient();
   return useApiMutation({
     sendRequest,
@@ -61,27 +61,27 @@ export function useBusinessRegistration() {
 }
 
 export function useBusinessUpdate(id, options) {
-  return useRecordMutation(
+  return useStoreMutation(
     (apiClient, body) => apiClient.patch(`/businesses/${id}`, { body }),
     options,
   );
 }
 
 export function useBusinessResubmission(id) {
-  return useRecordMutation((apiClient) => apiClient.post(`/businesses/${id}/resubmission`), {
+  return useStoreMutation((apiClient) => apiClient.post(`/businesses/${id}/resubmission`), {
     isErrorHandled: false,
   });
 }
 
 export function usePaymentDetailsUpdate(id) {
-  return useRecordMutation((apiClient, body) =>
+  return useStoreMutation((apiClient, body) =>
     apiClient.put(`/businesses/${id}/payment-details`, { body }),
   );
 }
 
 /** Edits the dish `id`, or without it adds one. */
 export function useMenuItemSave({ businessId, id }, options) {
-  return useRecordMutation(
+  return useStoreMutation(
     (apiClient, body) =>
       id
         ? apiClient.patch(`/menu-items/${id}`, { body })
@@ -134,7 +134,7 @@ export function useAdminBusinesses(query) {
 
 /** A decision also changes the admin's counts and audit log. */
 export function useAdminBusinessUpdate(id) {
-  return useRecordMutation(
+  return useStoreMutation(
     (apiClient, body) => apiClient.patch(`/admin/businesses/${id}`, { body }),
     { invalidatedKeys: [ALL_QUERIES_KEY] },
   );

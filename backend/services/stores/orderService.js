@@ -9,31 +9,31 @@ import { announceChange, getRefusalColumns, OWNER_ALERT_JOB } from './storeReque
 export const REFUND_JOB = 'refund-order';
 const ORDER_CHANGED_EVENT = 'order.changed';
 
-function getNotificationData({ number, businessName }) {
+function getOrderNotificationData({ number, businessName }) {
   return { number, businessName };
 }
 
-export function notifyCustomer(transaction, context, order, kind) {
+export function notifyCustomerOfOrder(transaction, context, order, kind) {
   return notifyUser(transaction, context, {
     userId: order.userId,
     kind,
-    data: getNotificationData(order),
+    data: getOrderNotificationData(order),
     link: `/orders/${order.id}`,
   });
 }
 
-function notifyOwner(transaction, context, order, kind) {
+function notifyOwnerOfOrder(transaction, context, order, kind) {
   return notifyUser(transaction, context, {
     userId: order.ownerId,
     kind,
-    data: getNotificationData(order),
+    data: getOrderNotificationData(order),
     link: `/business/${order.businessId}`,
   });
 }
 
 export async function announceNewOrder(transaction, context, order) {
   await announceChange(transaction, ORDER_CHANGED_EVENT, order);
-  await notifyOwner(transaction, context, order, 'orderPlaced');
+  await notifyOwnerOfOrder(transaction, context, order, 'orderPlaced');
   await context.jobQueue.enqueueJob(transaction, OWNER_ALERT_JOB, { type: 'order', id: order.id });
 }
 
@@ -71,19 +71,11 @@ export async function applyOrderStatus(transaction, context, order, change) {
   if (status === 'delivered') await incrementPopularity(transaction, order.businessId);
   if (party !== 'customer') {
     const isDispatched = status === 'ready' && order.mode === 'delivery';
-    await notifyCustomer(
-      transaction,
-      context,
-      order,
-      isDispatched ? 'orderDispatched' : `order${upperFirst(status)}`,
-    );
+    const kind = isDispatched ? 'orderDispatched' : `order${upperFirst(status)}`;
+    await notifyCustomerOfOrder(transaction, context, order, kind);
   }
   if (party !== 'owner') {
-    await notifyOwner(
-      transaction,
-      context,
-      order,
-      status === 'rejected' ? 'orderExpired' : 'orderWithdrawn',
-    );
+    const kind = status === 'rejected' ? 'orderExpired' : 'orderWithdrawn';
+    await notifyOwnerOfOrder(transaction, context, order, kind);
   }
 }

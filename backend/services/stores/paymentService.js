@@ -12,7 +12,7 @@ import { canChoosePaymentMethod } from '@majung/common/rules/stores/payments.js'
 import { findBusinessSettings } from '../../models/businessModel.js';
 import { findOrder, listUnsettledCharges, lockOrder } from '../../models/orderModel.js';
 import { listPaymentMethods } from './businessService.js';
-import { notifyCustomer, saveOrderChanges } from './orderService.js';
+import { notifyCustomerOfOrder, saveOrderChanges } from './orderService.js';
 
 const PROVIDER_TIMEOUT_MS = 10_000;
 const SETTLEMENT_DELAY_MS = MINUTE_MS;
@@ -70,7 +70,7 @@ export function recordPayment(transaction, context, order, paymentRef = order.pa
 
 export async function recordRefund(transaction, context, order) {
   await saveOrderChanges(transaction, context, order, { paymentStatus: 'refunded' });
-  await notifyCustomer(transaction, context, order, 'orderRefunded');
+  await notifyCustomerOfOrder(transaction, context, order, 'orderRefunded');
 }
 
 function recordChargeResult(context, { id, chargeKey }, { status, paymentRef }) {
@@ -108,10 +108,8 @@ export async function chargeCard(context, order) {
 /** Records the outcome of charges that a timeout or a killed process left unknown. */
 export async function settleCharges(_data, context) {
   const { adapters, clock, database, logger } = context;
-  for (const order of await listUnsettledCharges(
-    database,
-    new Date(clock.now() - SETTLEMENT_DELAY_MS),
-  )) {
+  const startedBefore = new Date(clock.now() - SETTLEMENT_DELAY_MS);
+  for (const order of await listUnsettledCharges(database, startedBefore)) {
     try {
       const result = await adapters.paymentProvider.finalizeCharge({
         idempotencyKey: order.chargeKey,

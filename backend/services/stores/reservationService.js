@@ -6,22 +6,31 @@ import { announceChange, getRefusalColumns, OWNER_ALERT_JOB } from './storeReque
 
 const RESERVATION_CHANGED_EVENT = 'reservation.changed';
 
-function getNotificationData({ businessName, partySize }) {
+function getReservationNotificationData({ businessName, partySize }) {
   return { businessName, partySize };
 }
 
-function notifyOwner(transaction, context, reservation, kind) {
+function notifyCustomerOfReservation(transaction, context, reservation, kind) {
+  return notifyUser(transaction, context, {
+    userId: reservation.userId,
+    kind,
+    data: getReservationNotificationData(reservation),
+    link: `/reservations/${reservation.id}`,
+  });
+}
+
+function notifyOwnerOfReservation(transaction, context, reservation, kind) {
   return notifyUser(transaction, context, {
     userId: reservation.ownerId,
     kind,
-    data: getNotificationData(reservation),
+    data: getReservationNotificationData(reservation),
     link: `/business/${reservation.businessId}?tab=reservations`,
   });
 }
 
 export async function announceNewReservation(transaction, context, reservation) {
   await announceChange(transaction, RESERVATION_CHANGED_EVENT, reservation);
-  await notifyOwner(transaction, context, reservation, 'reservationRequested');
+  await notifyOwnerOfReservation(transaction, context, reservation, 'reservationRequested');
   await context.jobQueue.enqueueJob(transaction, OWNER_ALERT_JOB, {
     type: 'reservation',
     id: reservation.id,
@@ -39,19 +48,11 @@ export async function applyReservationStatus(transaction, context, reservation, 
   await announceChange(transaction, RESERVATION_CHANGED_EVENT, { ...reservation, status });
   if (isConfirmed) await incrementPopularity(transaction, reservation.businessId);
   if (party !== 'customer') {
-    await notifyUser(transaction, context, {
-      userId: reservation.userId,
-      kind: `reservation${upperFirst(status)}`,
-      data: getNotificationData(reservation),
-      link: `/reservations/${reservation.id}`,
-    });
+    const kind = `reservation${upperFirst(status)}`;
+    await notifyCustomerOfReservation(transaction, context, reservation, kind);
   }
   if (party !== 'owner') {
-    await notifyOwner(
-      transaction,
-      context,
-      reservation,
-      status === 'declined' ? 'reservationExpired' : 'reservationWithdrawn',
-    );
+    const kind = status === 'declined' ? 'reservationExpired' : 'reservationWithdrawn';
+    await notifyOwnerOfReservation(transaction, context, reservation, kind);
   }
 }

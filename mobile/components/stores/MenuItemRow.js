@@ -18,7 +18,7 @@ export default function MenuItemRow({ menuItem, qty, onQuantityChange }) {
   const formatEquivalent = useHomeCurrencyEquivalent();
   const { name, localName, description, photo, price, currency, available } = menuItem;
 
-  function renderControl() {
+  function renderCartControl() {
     if (!available) return <Tag tone="neutral" label={t('stores.soldOut')} />;
     if (!onQuantityChange) return null;
     if (qty > 0)
@@ -58,7 +58,7 @@ export default function MenuItemRow({ menuItem, qty, onQuantityChange }) {
               {formatEquivalent(price, currency)}
             </AppText>
           </View>
-          <View>{renderControl()}</View>
+          <View>{renderCartControl()}</View>
         </Row>
       </Column>
     </Row>

@@ -12,7 +12,7 @@ import Touchable from '../ui/Touchable.js';
 
 const QUICK_DATE_COUNT = 7;
 
-function DateTile({ date, relativeName, isSelected, onPress }) {
+function DateOption({ date, relativeName, isSelected, onPress }) {
   const { formatDate } = useLocale();
   const captionColor = isSelected ? 'onDarkSecondary' : 'textSecondary';
   return (
@@ -53,7 +53,7 @@ export default function ReservationDatePicker({ today, value, onChange }) {
       />
       <HorizontalScroller key={dates[0]}>
         {dates.map((date) => (
-          <DateTile
+          <DateOption
             key={date}
             date={date}
             relativeName={relativeNameByDate[date]}

@@ -31,7 +31,7 @@ function FactRow({ icon, children }) {
   );
 }
 
-function PromotionCard({ promotion }) {
+function PromotionBanner({ promotion }) {
   const { t, formatDate } = useLocale();
   return (
     <LinearGradient colors={gradients.peach} style={styles.promotion}>
@@ -102,7 +102,7 @@ export default function StoreOverview({ business }) {
             />
           )}
         </Row>
-        {promotion && <PromotionCard promotion={promotion} />}
+        {promotion && <PromotionBanner promotion={promotion} />}
       </Column>
       {hoursSheet.isOpen && (
         <Sheet title={t('stores.hours')} onClose={hoursSheet.close}>

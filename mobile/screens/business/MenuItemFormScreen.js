@@ -17,7 +17,7 @@ import { useMenuItems } from '../../services/storeService.js';
 
 const NEW_MENU_ITEM = { name: '', localName: '', price: '', section: '', description: '' };
 
-function SectionField({ control, sections }) {
+function MenuSectionField({ control, sections }) {
   const { t } = useLocale();
   const { value, onChange } = useController({ control, name: 'section' }).field;
   return (
@@ -91,7 +91,7 @@ function MenuItemForm({ business, menuItem = NEW_MENU_ITEM, sections, title }) {
             suffix={business.currency}
             inputMode="decimal"
           />
-          <SectionField control={control} sections={sections} />
+          <MenuSectionField control={control} sections={sections} />
           <FormTextField
             control={control}
             name="description"

@@ -1,7 +1,7 @@
 import DetailFields from './DetailFields.js';
 import HoursFields from './HoursFields.js';
-import LocationFields from './LocationFields.js';
 import ServiceFields from './ServiceFields.js';
+import StoreLocationFields from './StoreLocationFields.js';
 
 /** Each part is a step of registration and a row of the store's settings. */
 export const BUSINESS_FORM_PARTS = [
@@ -16,7 +16,7 @@ export const BUSINESS_FORM_PARTS = [
     name: 'location',
     illustration: 'round-pushpin',
     gradient: 'sky',
-    Fields: LocationFields,
+    Fields: StoreLocationFields,
     fieldNames: ['countryCode', 'lat', 'lng', 'address', 'phone'],
   },
   {

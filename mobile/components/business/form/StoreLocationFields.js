@@ -9,7 +9,7 @@ import OptionField from '../../form/OptionField.js';
 import PinPicker from '../../map/PinPicker.js';
 import LabeledField from '../../ui/LabeledField.js';
 
-export default function LocationFields({ control }) {
+export default function StoreLocationFields({ control }) {
   const { t } = useLocale();
   const { field: latitudeField, fieldState } = useController({ control, name: 'lat' });
   const { field: longitudeField } = useController({ control, name: 'lng' });
