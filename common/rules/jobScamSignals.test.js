@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { HONEST_POSTS, SCAM_POSTS_BY_SIGNAL } from '../../test/support/jobPostSamples.js';
 import { assertProperty } from '../../test/support/propertyTest.js';
 import { findJobScamSignals } from './jobScamSignals.js';
 
@@ -22,6 +23,9 @@ const TEXTS_BY_SIGNAL = {
     'Passports are held by HR',
     'Your passport stays with the manager',
     'Hand over your passport on arrival',
+    '여권은 계약 종료 시 반환해 드립니다',
+    '여권:\n회사 보관',
+    'Travel documents will be collected at the airport',
   ],
   prepaidFlight: [
     '항공권·숙소 제공',
@@ -39,6 +43,7 @@ const TEXTS_BY_SIGNAL = {
     'Prepaid flight and hotel',
     'We pay for your one-way flight',
     'Airfare, visa and housing provided',
+    'Benefits: flight, private room, 3 meals',
   ],
   messengerOnly: [
     '텔레그램으로만 문의 주세요',
@@ -52,6 +57,8 @@ const TEXTS_BY_SIGNAL = {
     'DM me on WhatsApp, no calls',
     'Contact: WhatsApp only',
     'Apply only via LINE',
+    '오픈채팅 외 연락은 받지 않습니다',
+    'Interview by Signal chat, we do not take phone calls',
     'Message @hr_fast on ＴＥＬＥＧＲＡＭ',
   ],
 };
@@ -80,10 +87,27 @@ test('ordinary mentions of passports, flights and messengers are no signal', () 
     'Applicants must hold a valid passport.',
     'Flight attendant training provided',
     'Apply online only',
+    '고객 여권 접수와 서류 관리 업무',
+    'I can pay for my own flight',
     'Call 081-234-5678 or use Telegram',
     'Telegram or jobs@example.com',
   ];
   for (const text of texts) assert.deepEqual(findSignals(text), [], text);
+});
+
+test('a cue in another sentence than its subject is no signal', () => {
+  assert.deepEqual(findSignals('Bring your passport. You will keep stock records.'), []);
+});
+
+test('at least 23 of 30 held-out scam posts have their signal', () => {
+  const detectedPosts = Object.entries(SCAM_POSTS_BY_SIGNAL).flatMap(([signal, posts]) =>
+    posts.filter((post) => findSignals(post).includes(signal)),
+  );
+  assert.ok(detectedPosts.length >= 23, `Detected ${detectedPosts.length} posts`);
+});
+
+test('no held-out honest post has a signal', () => {
+  for (const post of HONEST_POSTS) assert.deepEqual(findSignals(post), [], post);
 });
 
 test('only a job listing has signals', () => {
