@@ -20,7 +20,7 @@ export function useCountryRecords(collection, countryCode) {
 }
 
 /** Resolves once the records are read again, so that the next edit starts from the new version. */
-function useRecordMutation(sendRequest) {
+function useCountryRecordMutation(sendRequest) {
   const queryClient = useQueryClient();
   return useApiMutation({
     sendRequest,
@@ -32,17 +32,19 @@ function useRecordMutation(sendRequest) {
 }
 
 export function useRecordSave(collection) {
-  return useRecordMutation((apiClient, { id, version, data }) =>
+  return useCountryRecordMutation((apiClient, { id, version, data }) =>
     apiClient.put(getRecordPath(collection, id), { query: { version }, body: data }),
   );
 }
 
 export function useRecordDeletion(collection) {
-  return useRecordMutation((apiClient, id) => apiClient.delete(getRecordPath(collection, id)));
+  return useCountryRecordMutation((apiClient, id) =>
+    apiClient.delete(getRecordPath(collection, id)),
+  );
 }
 
 export function useRecordRestoration(collection) {
-  return useRecordMutation((apiClient, id) =>
+  return useCountryRecordMutation((apiClient, id) =>
     apiClient.post(`${getRecordPath(collection, id)}/restore`),
   );
 }

@@ -16,8 +16,8 @@ import Column from '../../ui/Column.js';
 import Row from '../../ui/Row.js';
 import Screen from '../../ui/Screen.js';
 import ScreenScrollView from '../../ui/ScreenScrollView.js';
-import LocationFields from './LocationFields.js';
-import SectionField from './SectionField.js';
+import ListingField from './ListingField.js';
+import ListingLocationFields from './ListingLocationFields.js';
 
 function listFormRows(values) {
   const fields = listApplicableFields(values);
@@ -37,7 +37,7 @@ export default function ListingForm({ form, title, submitLabel, children }) {
 
   const renderField = (field) => (
     <Column key={field.name} flex={1}>
-      <SectionField form={form} field={field} values={values} now={now} />
+      <ListingField form={form} field={field} values={values} now={now} />
     </Column>
   );
 
@@ -77,7 +77,7 @@ export default function ListingForm({ form, title, submitLabel, children }) {
           characterLimit={MAX_LISTING_BODY_LENGTH}
           multiline
         />
-        <LocationFields form={form} values={values} />
+        <ListingLocationFields form={form} values={values} />
       </ScreenScrollView>
     </Screen>
   );

@@ -20,7 +20,7 @@ import RowCaption from './RowCaption.js';
 const TILE_SIZE = 60;
 const MAX_AVATAR_COUNT = 3;
 
-function DateTile({ date }) {
+function MeetupDateTile({ date }) {
   const { formatDate } = useLocale();
   return (
     <View style={styles.tile}>
@@ -42,7 +42,7 @@ export default function MeetupRow({ listing, now }) {
   return (
     <Row gap="card" align="flex-start">
       {listing.date ? (
-        <DateTile date={listing.date} />
+        <MeetupDateTile date={listing.date} />
       ) : (
         <ListingThumbnail type={listing.type} size={TILE_SIZE} />
       )}

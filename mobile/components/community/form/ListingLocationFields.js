@@ -9,7 +9,7 @@ import Row from '../../ui/Row.js';
 import SectionHeader from '../../ui/SectionHeader.js';
 import { getCountryDefaults } from './formValues.js';
 
-export default function LocationFields({ form, values }) {
+export default function ListingLocationFields({ form, values }) {
   const { t } = useLocale();
   const countryOptions = useCountryOptions(DESTINATION_COUNTRY_CODES);
   const cityOptions = useCityOptions(values.countryCode);

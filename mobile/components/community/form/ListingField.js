@@ -14,13 +14,13 @@ function BooleanField({ label, value, onChange }) {
 }
 
 /** Pressing the selected chip of an optional choice clears it. */
-function ChoiceField({ isRequired, value, onChange, ...chipFieldProps }) {
+function ClearableChipField({ isRequired, value, onChange, ...chipFieldProps }) {
   const handleChange = (newValue) => onChange(newValue === value && !isRequired ? '' : newValue);
   return <ChipField value={value} onChange={handleChange} {...chipFieldProps} />;
 }
 
 /** The input for one of a section's declared fields. `values` are the form's current values. */
-export default function SectionField({ form, field, values, now }) {
+export default function ListingField({ form, field, values, now }) {
   const { t } = useLocale();
   const { name, kind, isRequired } = field;
   const fieldLabel = getFieldLabel(t, field, values);
@@ -36,7 +36,7 @@ export default function SectionField({ form, field, values, now }) {
     case 'choice':
       return (
         <FormField
-          component={ChoiceField}
+          component={ClearableChipField}
           options={listFieldOptions(t, field)}
           isRequired={isRequired}
           {...inputProps}
