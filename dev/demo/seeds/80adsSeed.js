@@ -25,7 +25,7 @@ const ADS = [
     subtitle: { ko: '미케 해변 앞 풀옵션 숙소', en: 'Furnished flats by My Khe' },
     illustration: 'house-with-garden',
     background: 'mint',
-    targetUrl: '/community',
+    targetUrl: '/community?type=realEstate',
   },
   {
     placement: 'community',
