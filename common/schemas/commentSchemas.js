@@ -7,9 +7,10 @@ export const MAX_COMMENT_COUNT = 100;
 
 const targetShape = { targetType: createTextSchema({ max: 30 }), targetId: idSchema };
 
-export const commentFormSchema = z.object({ text: createTextSchema({ max: MAX_COMMENT_LENGTH }) });
-export const commentCreationSchema = commentFormSchema.extend({
+export const commentTextSchema = createTextSchema({ max: MAX_COMMENT_LENGTH });
+export const commentCreationSchema = z.object({
   clientId: idSchema,
+  text: commentTextSchema,
   ...targetShape,
 });
 export const commentQuerySchema = pageQuerySchema.extend(targetShape);

@@ -31,7 +31,7 @@ export default function CommentsSheet({ target, onClose }) {
     queuedComments.length > 0 ? [...queuedComments, ...(query.data ?? [])] : query.data;
   const selectedComment = comments?.find(({ id }) => id === selectedId);
 
-  function handleSubmit(text) {
+  function handleSend(text) {
     enqueueComment(text);
     listRef.current?.scrollToOffset({ offset: 0 });
   }
@@ -85,7 +85,7 @@ export default function CommentsSheet({ target, onClose }) {
         />
       </View>
       <View style={styles.composer}>
-        <CommentComposer targetId={target.id} onSubmit={handleSubmit} />
+        <CommentComposer targetId={target.id} onSend={handleSend} />
       </View>
     </Sheet>
   );

@@ -30,7 +30,7 @@ function Conversation({ thread }) {
       <ConversationHistory thread={thread} listRef={listRef} />
       <View style={[styles.footer, { paddingBottom: bottom + spacing.md }]}>
         {thread.canSend ? (
-          <MessageComposer threadId={thread.id} onSend={scrollToNewest} />
+          <MessageComposer threadId={thread.id} onQueued={scrollToNewest} />
         ) : (
           <Notice tone="neutral" message={t('errors.RECIPIENT_UNAVAILABLE')} />
         )}
