@@ -11,6 +11,7 @@ const STATES_BY_COMPONENT = {
   PagedList: LIST_STATES,
   SignInGate: ['guest'],
   PermissionNotice: ['denied'],
+  LocationNotice: ['denied'],
 };
 
 const ROUTE_PATTERN = /\bname: '(\w+)',[^}]*?\bcomponent: (\w+)/g;
