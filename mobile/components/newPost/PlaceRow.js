@@ -1,29 +1,31 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useEffect } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useEffect, useEffectEvent } from 'react';
+import { useController } from 'react-hook-form';
 import { useLocale } from '../../hooks/useLocale.js';
 import ListRow from '../ui/ListRow.js';
 
-const PLACE_FIELDS = ['lat', 'lng', 'placeName'];
-
 /** Edits a form's place on the PostPlace screen, which returns it as the route's `place` param. */
-export default function PlaceRow({ form: { control, setValue } }) {
+export default function PlaceRow({ control }) {
   const { t } = useLocale();
   const navigation = useNavigation();
   const route = useRoute();
-  const [lat, lng, placeName] = useWatch({ control, name: PLACE_FIELDS });
-  const { error } = useController({ control, name: 'placeName' }).fieldState;
+  const latField = useController({ control, name: 'lat' }).field;
+  const lngField = useController({ control, name: 'lng' }).field;
+  const { field: nameField, fieldState } = useController({ control, name: 'placeName' });
+  const placeName = nameField.value;
   const chosenPlace = route.params?.place;
 
+  const applyPlace = useEffectEvent((place) => {
+    latField.onChange(place.lat);
+    lngField.onChange(place.lng);
+    nameField.onChange(place.placeName);
+  });
   useEffect(() => {
-    if (!chosenPlace) return;
-    for (const name of PLACE_FIELDS) {
-      setValue(name, chosenPlace[name], { shouldDirty: true, shouldValidate: true });
-    }
-  }, [chosenPlace, setValue]);
+    if (chosenPlace) applyPlace(chosenPlace);
+  }, [chosenPlace]);
 
   function getSubtitle() {
-    if (error) return t('postPlace.required');
+    if (fieldState.invalid) return t('postPlace.required');
     return t(placeName ? 'postPlace.fromMap' : 'postPlace.addHint');
   }
 
@@ -32,10 +34,10 @@ export default function PlaceRow({ form: { control, setValue } }) {
       icon="location-outline"
       title={placeName || t('postPlace.add')}
       subtitle={getSubtitle()}
-      isDestructive={Boolean(error)}
+      isDestructive={fieldState.invalid}
       onPress={() =>
         navigation.navigate('PostPlace', {
-          place: { lat, lng, placeName },
+          place: { lat: latField.value, lng: lngField.value, placeName },
           returnRouteName: route.name,
         })
       }

@@ -10,7 +10,7 @@ import { useTrip } from '../../state/tripStore.js';
 import ListRow from '../ui/ListRow.js';
 
 /** Edits a form's `locationRevealAt`. */
-export default function RevealDateRow({ form: { control } }) {
+export default function RevealDateRow({ control }) {
   const { t, formatDate } = useLocale();
   const { value, onChange } = useController({ control, name: 'locationRevealAt' }).field;
   const departureDate = useTrip()?.departureDate;

@@ -80,8 +80,8 @@ function DraftEditor({ navigation }) {
         />
         <PostTextFields control={control} />
         <RowGroup>
-          <PlaceRow form={form} />
-          <RevealDateRow form={form} />
+          <PlaceRow control={control} />
+          <RevealDateRow control={control} />
           <FormField component={WifiOnlyRow} control={control} name="wifiOnly" />
         </RowGroup>
       </ScreenScrollView>
@@ -89,7 +89,7 @@ function DraftEditor({ navigation }) {
         <ConfirmationSheet
           title={t('newPost.discardTitle')}
           message={t('newPost.discardMessage')}
-          confirmLabel={t('discard.confirm')}
+          confirmLabel={t('common.delete')}
           cancelLabel={t('discard.cancel')}
           isDestructive
           onConfirm={discardDraft}
