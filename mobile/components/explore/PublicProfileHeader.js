@@ -31,10 +31,15 @@ export default function PublicProfileHeader({ profile, isOwn }) {
 
   return (
     <Column gap="md" style={styles.header}>
-      <Row gap="md">
+      <Row gap="none">
         <Avatar user={profile} size={64} />
+        <Statistic count={profile.postCount} label={t('profile.posts')} />
+        <Statistic count={profile.listingCount} label={t('profile.listings')} />
+        <Statistic count={profile.likeCount} label={t('profile.likes')} />
+      </Row>
+      <Row gap="md">
         <Column gap="xxs" flex={1}>
-          <AppText variant="title" numberOfLines={2}>
+          <AppText variant="heading" numberOfLines={2}>
             {profile.displayName}
           </AppText>
           <Row gap="xs">
@@ -47,11 +52,7 @@ export default function PublicProfileHeader({ profile, isOwn }) {
             </AppText>
           </Row>
         </Column>
-      </Row>
-      <Row gap="md">
-        <Statistic count={profile.postCount} label={t('profile.posts')} />
-        <Statistic count={profile.likeCount} label={t('profile.likes')} />
-        <Button isSmall flex={2} {...buttonProps} />
+        <Button isSmall {...buttonProps} />
       </Row>
     </Column>
   );

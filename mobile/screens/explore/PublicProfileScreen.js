@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import UserListingList from '../../components/community/UserListingList.js';
 import PublicProfileHeader from '../../components/explore/PublicProfileHeader.js';
+import PublicProfileSkeleton from '../../components/explore/PublicProfileSkeleton.js';
 import UserPostGrid from '../../components/explore/UserPostGrid.js';
 import HeaderMenuButton from '../../components/ui/HeaderMenuButton.js';
-import ListSkeleton from '../../components/ui/ListSkeleton.js';
 import QueryState from '../../components/ui/QueryState.js';
 import Screen from '../../components/ui/Screen.js';
 import UnderlineTabs from '../../components/ui/UnderlineTabs.js';
@@ -39,7 +39,7 @@ export default function PublicProfileScreen({ navigation, route }) {
       <QueryState
         query={query}
         showsCacheAge={false}
-        skeleton={<ListSkeleton rowCount={1} thumbnailSize={64} thumbnailRadius="pill" />}
+        skeleton={<PublicProfileSkeleton />}
         errorTitle={t('profile.errorTitle')}
       >
         {(profile) => (
