@@ -1,6 +1,13 @@
 import { groupDigits } from '@majung/common/rules/money.js';
 import { MAX_COMMENT_COUNT } from '@majung/common/schemas/commentSchemas.js';
 import { StyleSheet, View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSequence,
+  withSpring,
+  withTiming,
+} from 'react-native-reanimated';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useReelSound } from '../../state/reelSoundStore.js';
 import { sizes } from '../../theme/index.js';
@@ -12,16 +19,28 @@ import Tag from '../ui/Tag.js';
 import Touchable from '../ui/Touchable.js';
 import { reelStyles } from './reelStyles.js';
 
+const PRESSED_ICON_SCALE = 1.3;
+
 function ActionButton({ icon, iconSize = 30, color = 'onDark', label, text, isPending, onPress }) {
   const { t } = useLocale();
+  const iconScale = useSharedValue(1);
+  const iconStyle = useAnimatedStyle(() => ({ transform: [{ scale: iconScale.get() }] }));
+
+  function handlePress() {
+    iconScale.set(withSequence(withTiming(PRESSED_ICON_SCALE, { duration: 100 }), withSpring(1)));
+    onPress();
+  }
+
   return (
     <Touchable
       aria-label={label}
       aria-valuetext={isPending ? t('post.pending') : text}
-      onPress={onPress}
+      onPress={handlePress}
       style={styles.button}
     >
-      <Icon name={icon} size={iconSize} color={color} style={reelStyles.textShadow} />
+      <Animated.View style={iconStyle}>
+        <Icon name={icon} size={iconSize} color={color} style={reelStyles.textShadow} />
+      </Animated.View>
       {Boolean(text) && (
         <AppText variant="label" color="onDark" isNumeric style={reelStyles.textShadow}>
           {text}
