@@ -32,12 +32,12 @@ async function submitReport() {
   await pressControl('Send report');
 }
 
-test('a removed message leaves the open conversation', async () => {
+test('a removed message is hidden in the open conversation', async () => {
   await removeMessage(await receiveMessage());
   await waitFor(() => expect(listRowTexts()).toEqual(['']));
 });
 
-test('a removed message leaves the stored history of a closed conversation', async () => {
+test('a removed message is deleted from the cache of a closed conversation', async () => {
   const chat = await receiveMessage();
   await pressControl('Back');
   await screen.findByRole('tab', { name: 'Home' });
@@ -47,7 +47,7 @@ test('a removed message leaves the stored history of a closed conversation', asy
   );
 });
 
-test('a message removed while offline goes on reconnecting, also behind a page of new ones', async () => {
+test('a message removed while offline is hidden on reconnection, even on an older page', async () => {
   const chat = await receiveMessage();
   await chat.app.setConditions({ connectionType: 'none' });
   await removeMessage(chat);

@@ -240,7 +240,7 @@ test('an edit keeps a reveal date that was set on another phone', async () => {
   );
 });
 
-test('a post deleted from its screen leaves My posts', async () => {
+test('a deleted post is removed from My posts', async () => {
   await publishPost(server, author);
   await launchApp(server, { user: author, link: '/me/posts' });
   for (const name of [/Wat Arun/, 'More options', 'Delete', 'Delete']) await pressControl(name);

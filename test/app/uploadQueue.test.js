@@ -163,7 +163,7 @@ async function cancelUpload(statusPattern) {
   await pressControl('Cancel upload');
 }
 
-test('a deleted post leaves My uploads', async () => {
+test('a deleted post is removed from My uploads', async () => {
   await prepareDraft();
   for (const name of ['Post', /Posted/, 'More options', 'Delete', 'Delete'])
     await pressControl(name);

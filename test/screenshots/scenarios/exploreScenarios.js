@@ -3,8 +3,8 @@ import sharp from 'sharp';
 import { renderScene } from '../../../dev/artwork/scenes/index.js';
 import { uploadDemoMedia } from '../../../dev/demo/uploadDemoMedia.js';
 import { publishPost } from '../../support/postFixtures.js';
+import { LIST_STATES, QUERY_STATES } from '../states.js';
 
-const createUser = ({ server }) => server.createUser();
 const pressTranslated = (key, role) => (app) => app.pressControl(app.t(key), role);
 const openComments = pressTranslated('comments.title');
 
@@ -38,11 +38,6 @@ async function getOwnPostLink({ user }) {
   return `/posts/${(await user.get(`/users/${user.id}/posts`)).body.items[0].id}`;
 }
 
-function listQueryStates(scenario) {
-  const toVariant = (state) => ({ ...scenario, name: `${scenario.name}-${state}`, state });
-  return [scenario, ...['loading', 'error', 'offline'].map(toVariant)];
-}
-
 const feed = { name: 'feed', route: 'Explore', link: '/explore', user: 'traveler' };
 const post = {
   name: 'post',
@@ -63,12 +58,17 @@ export default {
   name: 'explore',
   seeds: ['posts'],
   scenarios: [
-    ...[feed, post, profile, myPosts, saved].flatMap(listQueryStates),
+    { ...feed, otherStates: LIST_STATES },
+    { ...post, otherStates: QUERY_STATES },
+    { ...profile, otherStates: LIST_STATES },
+    { ...myPosts, otherStates: [...LIST_STATES, 'guest'] },
+    { ...saved, otherStates: [...LIST_STATES, 'guest'] },
     { ...feed, name: 'feed-filters', prepareScreen: pressTranslated('feed.filters') },
     { ...feed, name: 'feed-menu', prepareScreen: pressTranslated('common.more') },
     {
       ...feed,
       name: 'feed-location-denied',
+      state: 'denied',
       conditions: { locationPermission: 'denied' },
       prepareScreen: pressTranslated('feed.sorts.distance', 'tab'),
     },
@@ -105,6 +105,7 @@ export default {
       name: 'post-form',
       route: 'PostForm',
       link: buildPostLink('Soi Suan Residence', '/edit'),
+      otherStates: [...QUERY_STATES, 'guest'],
     },
     {
       ...profile,
@@ -112,10 +113,6 @@ export default {
       user: createLongContentAuthor,
       link: ({ user }) => `/users/${user.id}`,
     },
-    ...[myPosts, saved].flatMap((scenario) => [
-      { ...scenario, name: `${scenario.name}-empty`, user: createUser },
-      { ...scenario, name: `${scenario.name}-guest`, user: undefined },
-    ]),
     {
       name: 'create-menu',
       route: 'Me',

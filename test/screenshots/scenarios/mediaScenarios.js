@@ -103,7 +103,7 @@ export default {
       },
     },
     { ...NEW_POST, name: 'new-post-empty' },
-    { ...NEW_POST, name: 'new-post-guest', user: undefined },
+    { ...NEW_POST, name: 'new-post-guest', state: 'guest' },
     { ...NEW_POST, name: 'new-post-offline', state: 'offline' },
     {
       ...NEW_POST,
@@ -123,6 +123,7 @@ export default {
     {
       ...NEW_POST,
       name: 'new-post-photos-denied',
+      state: 'denied',
       conditions: { photoPermission: 'denied' },
       prepareScreen: (app) => app.pressControl(app.t('media.addPhotosOrVideo')),
     },
@@ -137,6 +138,7 @@ export default {
     {
       ...NEW_POST,
       name: 'place-location-denied',
+      state: 'denied',
       route: 'PostPlace',
       conditions: { locationPermission: 'denied' },
       prepareScreen: pinCurrentPosition,
@@ -149,7 +151,7 @@ export default {
       prepareScreen: showEveryJobState,
     },
     { ...MY_UPLOADS, name: 'uploads-empty' },
-    { ...MY_UPLOADS, name: 'uploads-guest', user: undefined },
+    { ...MY_UPLOADS, name: 'uploads-guest', state: 'guest' },
     {
       name: 'photo-field',
       route: 'AdminNewAd',
