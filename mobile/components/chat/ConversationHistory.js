@@ -10,10 +10,10 @@ import { colors, spacing } from '../../theme/index.js';
 import { buildConversationRows } from '../../utils/conversationRows.js';
 import PhotoViewer from '../media/PhotoViewer.js';
 import Button from '../ui/Button.js';
-import EmptyState from '../ui/EmptyState.js';
 import QueryState from '../ui/QueryState.js';
 import ConversationRow from './ConversationRow.js';
 import ConversationSkeleton from './ConversationSkeleton.js';
+import EmptyConversation from './EmptyConversation.js';
 
 // A new message scrolls into view only for a user who is not reading older ones.
 const SCROLL_ANCHORING = { minIndexForVisible: 0, autoscrollToTopThreshold: 120 };
@@ -33,23 +33,17 @@ function OlderMessagesStatus({ request, onRetry }) {
   );
 }
 
-function EmptyHistory({ query }) {
+function EmptyHistory({ thread, query }) {
   const { t } = useLocale();
   return (
-    <ScrollView contentContainerStyle={styles.emptyContent}>
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.emptyContent}>
       <QueryState
-        isCompact
         query={query}
+        showsCacheAge={false}
         skeleton={<ConversationSkeleton />}
         errorTitle={t('chat.conversationErrorTitle')}
       >
-        {() => (
-          <EmptyState
-            illustration="waving-hand"
-            title={t('chat.firstMessageTitle')}
-            message={t('chat.firstMessageHint')}
-          />
-        )}
+        {() => <EmptyConversation thread={thread} />}
       </QueryState>
     </ScrollView>
   );
@@ -85,7 +79,7 @@ export default function ConversationHistory({ thread, listRef }) {
     if (hasOlderMessages && !isPending && !isError) loadOlderMessages();
   }
 
-  if (rows.length === 0) return <EmptyHistory query={historyQuery} />;
+  if (rows.length === 0) return <EmptyHistory thread={thread} query={historyQuery} />;
   return (
     <>
       {/* FlashList cannot be inverted, which keeps the newest message above the keyboard. */}

@@ -4,11 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useNow } from '../../hooks/useNow.js';
 import { spacing } from '../../theme/index.js';
-import { getUserName } from '../../utils/chatLabels.js';
 import AppText from '../ui/AppText.js';
-import Avatar from '../ui/Avatar.js';
 import Row from '../ui/Row.js';
 import ConversationBubble from './ConversationBubble.js';
+import MessageSender from './MessageSender.js';
 import MessageStatus from './MessageStatus.js';
 
 function formatDay({ t, formatDate }, date, today) {
@@ -29,7 +28,6 @@ function DaySeparator({ instant }) {
 
 /** Draws one row of `buildConversationRows`. */
 export default function ConversationRow({ row, isGroup, onOpenMenu, onOpenPhoto }) {
-  const { t } = useLocale();
   const { message, status, startsDay, startsRun } = row;
   const isOwn = status !== null;
   const handleOpenMenu = () => onOpenMenu(row);
@@ -38,12 +36,7 @@ export default function ConversationRow({ row, isGroup, onOpenMenu, onOpenPhoto 
     <View style={startsRun ? styles.runStart : styles.runContinuation}>
       {startsDay && <DaySeparator instant={message.createdAt} />}
       {isGroup && startsRun && !isOwn && !message.isHidden && (
-        <Row style={styles.sender}>
-          <Avatar user={message.sender} size={24} />
-          <AppText variant="captionStrong" numberOfLines={1} style={styles.senderName}>
-            {getUserName(t, message.sender)}
-          </AppText>
-        </Row>
+        <MessageSender sender={message.sender} />
       )}
       <Row align="flex-end" style={[isOwn && styles.ownRow, message.isHidden && styles.hiddenRow]}>
         <ConversationBubble
@@ -62,8 +55,6 @@ const styles = StyleSheet.create({
   runStart: { paddingTop: 10 },
   runContinuation: { paddingTop: spacing.xs },
   day: { paddingTop: spacing.sm, paddingBottom: spacing.md },
-  sender: { paddingBottom: spacing.xs },
-  senderName: { flex: 1 },
   ownRow: { flexDirection: 'row-reverse' },
   // A hidden message has no sender, so it belongs to neither side.
   hiddenRow: { justifyContent: 'center' },

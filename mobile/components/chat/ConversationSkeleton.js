@@ -7,7 +7,7 @@ const BUBBLE_WIDTHS = ['62%', '48%', '70%', '58%', '36%', '44%'];
 
 export default function ConversationSkeleton() {
   return (
-    <Column gap="md" style={styles.bubbles}>
+    <Column flex={1} gap="md" justify="flex-end" style={styles.bubbles}>
       {BUBBLE_WIDTHS.map((width, index) => (
         <Skeleton
           key={width}
@@ -22,6 +22,6 @@ export default function ConversationSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  bubbles: { padding: spacing.lg },
+  bubbles: { padding: spacing.lg, paddingBottom: spacing.xxl },
   ownBubble: { alignSelf: 'flex-end' },
 });
