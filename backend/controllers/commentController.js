@@ -36,7 +36,8 @@ export async function createComment({ viewer, body }, context) {
         userId: target.authorId,
         kind: 'commentAdded',
         actorId: viewer.id,
-        link: target.link,
+        data: { commentId: id, ...(body.targetType === 'post' && { postId: body.targetId }) },
+        link: `${target.link}?section=comments`,
       });
     }
     return requireComment(transaction, id, viewer);

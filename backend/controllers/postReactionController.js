@@ -10,6 +10,7 @@ export async function likePost({ viewer, params: { id } }, context) {
       userId: authorId,
       kind: 'postLiked',
       actorId: viewer.id,
+      data: { postId: id },
       link: `/posts/${id}`,
       isSentOnce: true,
     });

@@ -1,6 +1,7 @@
 import { queryRow, queryRows } from '../database/queries.js';
 import { queryPage } from './fragments/pagination.js';
 import { buildVisibilitySql } from './fragments/visibility.js';
+import { buildMediaListSql } from './mediaModel.js';
 import { buildUserSummarySql } from './userModel.js';
 
 const INBOX_KEYSET = { direction: 'DESC', columns: { sequence_number: 'bigint' } };
@@ -11,9 +12,19 @@ const VISIBLE_NOTIFICATIONS_SQL = `
   WHERE notification.user_id = :viewerId
     AND (actor.id IS NULL OR ${buildVisibilitySql({ author: 'actor' })})`;
 
+// Not copied into `data`, so that deleted or removed content also disappears from inboxes.
+const PREVIEW_COLUMNS_SQL = `(
+  SELECT ${buildMediaListSql('post', 'posts.id')} -> 0 FROM posts
+  WHERE posts.id = CAST(notification.data ->> 'postId' AS uuid) AND moderation_state <> 'removed'
+) AS photo, (
+  SELECT text FROM comments
+  WHERE comments.id = CAST(notification.data ->> 'commentId' AS uuid) AND moderation_state = 'visible'
+) AS comment_text`;
+
 const SELECT_NOTIFICATIONS_SQL = `
   SELECT notification.id, sequence_number, kind, data, link, is_read, notification.created_at,
-         CASE WHEN actor.id IS NOT NULL THEN ${buildUserSummarySql('actor')} END AS actor
+         CASE WHEN actor.id IS NOT NULL THEN ${buildUserSummarySql('actor')} END AS actor,
+         ${PREVIEW_COLUMNS_SQL}
   ${VISIBLE_NOTIFICATIONS_SQL}`;
 
 export async function insertNotification(database, { data, ...values }) {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 /** The open state of a sheet: `{sheet.isOpen && <XxxSheet onClose={sheet.close} />}`. */
-export function useDisclosure() {
-  const [isOpen, setIsOpen] = useState(false);
+export function useDisclosure(isInitiallyOpen = false) {
+  const [isOpen, setIsOpen] = useState(isInitiallyOpen);
   return { isOpen, open: () => setIsOpen(true), close: () => setIsOpen(false) };
 }

@@ -10,7 +10,7 @@ const PRESENTATIONS = [
 ];
 
 /** Returns an inbox entry's `{ title, body, illustration, channelId }`. */
-export function describeNotification({ t, formatDate }, { kind, data, actor }) {
+export function describeNotification({ t, formatDate }, { kind, data, actor, commentText }) {
   const { illustration = 'bell', channelId = 'activity' } =
     PRESENTATIONS.find(({ kindPattern }) => kindPattern.test(kind)) ?? {};
   const date = data.date && formatDate(data.date, 'monthDay');
@@ -19,7 +19,13 @@ export function describeNotification({ t, formatDate }, { kind, data, actor }) {
   const translatePart = (part) =>
     t([`notificationKinds.${kind}.${part}`, `inbox.unknownKind.${part}`], {
       count: data.count,
-      replace: { ...data, date, excerpt, actorName: actor?.displayName },
+      replace: {
+        ...data,
+        date,
+        excerpt,
+        actorName: actor?.displayName,
+        commentText: commentText ?? t('comments.unavailable'),
+      },
     });
   return { title: translatePart('title'), body: translatePart('body'), illustration, channelId };
 }

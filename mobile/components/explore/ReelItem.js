@@ -2,6 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
+  Easing,
   useAnimatedStyle,
   useSharedValue,
   withDelay,
@@ -40,18 +41,19 @@ function useSignedInReaction(post, reactionName) {
   return { ...reaction, setReaction };
 }
 
-/** One full-screen post. Without `height`, it fills its parent. */
+/** One full-screen post. Without `height`, it fills its parent. `opensComments` applies on mount. */
 export default function ReelItem({
   post,
   height = '100%',
   position,
   isActive,
   isPreloaded,
+  opensComments,
   onRemoved,
 }) {
   const like = useSignedInReaction(post, 'like');
   const save = useSignedInReaction(post, 'save');
-  const commentsSheet = useDisclosure();
+  const commentsSheet = useDisclosure(opensComments);
   const menuSheet = useDisclosure();
   const [photoIndex, setPhotoIndex] = useState(0);
   const heartScale = useSharedValue(0);
@@ -61,7 +63,12 @@ export default function ReelItem({
   }));
 
   function handleDoubleTap() {
-    heartScale.set(withSequence(withTiming(1, { duration: 150 }), withDelay(400, withTiming(0))));
+    heartScale.set(
+      withSequence(
+        withTiming(1, { easing: Easing.out(Easing.back(2)) }),
+        withDelay(400, withTiming(0)),
+      ),
+    );
     if (!post.isLiked) like.setReaction(true);
   }
 

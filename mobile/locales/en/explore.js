@@ -75,6 +75,7 @@ export default {
     waiting: 'Sends when you’re online',
     author: 'Author',
     menu: 'Comment options',
+    unavailable: 'This comment is no longer available.',
     deleteTitle: 'Delete this comment?',
     signIn: 'Sign in to comment',
     guestReason: 'Sign in to ask a question or leave a comment.',
@@ -106,6 +107,6 @@ export default {
   },
   notificationKinds: {
     postLiked: { title: 'New like', body: '{{actorName}} liked your post.' },
-    commentAdded: { title: 'New comment', body: '{{actorName}} commented on your post.' },
+    commentAdded: { title: '{{actorName}} commented', body: '{{commentText}}' },
   },
 };

@@ -75,6 +75,7 @@ export default {
     waiting: '연결되면 보낼게요',
     author: '작성자',
     menu: '댓글 메뉴',
+    unavailable: '더 이상 볼 수 없는 댓글이에요.',
     deleteTitle: '댓글을 삭제할까요?',
     signIn: '로그인하고 댓글 쓰기',
     guestReason: '로그인하면 궁금한 점을 묻거나 댓글을 남길 수 있어요.',
@@ -105,7 +106,7 @@ export default {
     browse: '게시물 둘러보기',
   },
   notificationKinds: {
-    postLiked: { title: '새 좋아요', body: '{{actorName}}님이 내 게시물을 좋아해요.' },
-    commentAdded: { title: '새 댓글', body: '{{actorName}}님이 내 글에 댓글을 남겼어요.' },
+    postLiked: { title: '좋아요를 받았어요', body: '{{actorName}}님이 내 게시물을 좋아해요.' },
+    commentAdded: { title: '{{actorName}}님의 댓글', body: '{{commentText}}' },
   },
 };

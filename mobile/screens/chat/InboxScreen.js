@@ -1,15 +1,18 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import NotificationCard from '../../components/chat/NotificationCard.js';
+import CardListSkeleton from '../../components/ui/CardListSkeleton.js';
+import Column from '../../components/ui/Column.js';
 import HeaderButton from '../../components/ui/HeaderButton.js';
-import ListSkeleton from '../../components/ui/ListSkeleton.js';
 import PagedList from '../../components/ui/PagedList.js';
 import Screen from '../../components/ui/Screen.js';
+import SectionHeader from '../../components/ui/SectionHeader.js';
 import SignInGate from '../../components/ui/SignInGate.js';
 import { useIsInForeground } from '../../hooks/useIsInForeground.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useInboxReadMarker, useInboxEntries } from '../../services/notificationService.js';
+import { useIsSignedIn } from '../../state/storeHooks.js';
 
 function NotificationList() {
   const { t } = useLocale();
@@ -31,17 +34,22 @@ function NotificationList() {
     if (isFocused && isInForeground && newestUnreadNumber) markRead(newestUnreadNumber);
   }, [isFocused, isInForeground, newestUnreadNumber, markRead]);
 
+  const isNew = ({ sequenceNumber }) => sequenceNumber >= oldestNewNumber;
+  const newEntryCount = query.data?.filter(isNew).length;
+  const renderEntry = ({ item, index }) => (
+    <Column gap="md">
+      {newEntryCount > 0 && [0, newEntryCount].includes(index) && (
+        <SectionHeader title={t(isNew(item) ? 'inbox.newHeading' : 'inbox.earlierHeading')} />
+      )}
+      <NotificationCard notification={item} isNew={isNew(item)} now={now} />
+    </Column>
+  );
+
   return (
     <PagedList
       query={query}
-      renderItem={({ item }) => (
-        <NotificationCard
-          notification={item}
-          isNew={item.sequenceNumber >= oldestNewNumber}
-          now={now}
-        />
-      )}
-      skeleton={<ListSkeleton thumbnailSize={44} thumbnailRadius="pill" />}
+      renderItem={renderEntry}
+      skeleton={<CardListSkeleton thumbnailSize={44} thumbnailRadius="pill" />}
       errorTitle={t('inbox.errorTitle')}
       emptyState={{
         illustration: 'bell',
@@ -58,16 +66,19 @@ function NotificationList() {
 
 export default function InboxScreen({ navigation }) {
   const { t } = useLocale();
+  const isSignedIn = useIsSignedIn();
   return (
     <Screen
       title={t('inbox.title')}
       headerActions={
-        <HeaderButton
-          icon="settings-outline"
-          size={24}
-          label={t('inbox.settings')}
-          onPress={() => navigation.navigate('NotificationSettings')}
-        />
+        isSignedIn && (
+          <HeaderButton
+            icon="settings-outline"
+            size={24}
+            label={t('inbox.settings')}
+            onPress={() => navigation.navigate('NotificationSettings')}
+          />
+        )
       }
     >
       <SignInGate reason={t('inbox.signInReason')} illustration="bell">

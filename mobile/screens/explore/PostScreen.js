@@ -27,7 +27,13 @@ export default function PostScreen({ navigation, route }) {
         errorTitle={t('post.errorTitle')}
       >
         {(post) => (
-          <ReelItem isActive post={post} position={position} onRemoved={navigation.goBack} />
+          <ReelItem
+            isActive
+            post={post}
+            position={position}
+            opensComments={route.params.section === 'comments'}
+            onRemoved={navigation.goBack}
+          />
         )}
       </QueryState>
       <ReelHeader>

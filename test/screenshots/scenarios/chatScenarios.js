@@ -1,6 +1,10 @@
 import { notifyUser } from '@majung/backend/services/notificationService.js';
+import { renderScene } from '../../../dev/artwork/scenes/index.js';
 import { seedConversation } from '../../../dev/demo/seedConversation.js';
-import { createMeetup } from '../../support/listingFixtures.js';
+import { uploadDemoMedia } from '../../../dev/demo/uploadDemoMedia.js';
+import { createListing, createMeetup } from '../../support/listingFixtures.js';
+import { buildCommentBody, publishPost } from '../../support/postFixtures.js';
+import { LIST_STATES, QUERY_STATES } from '../states.js';
 
 const LONG_NAME = '비엔티안에서 십 년째 살고 있는 세 아이의 아빠 김민준';
 
@@ -38,34 +42,31 @@ async function seedGroupChat({ server, user, users: { jiwoo, emma } }) {
   return `/threads/${threadId}`;
 }
 
-async function seedInbox({ server, user, users: { jiwoo, emma } }) {
-  const notifications = [
-    { kind: 'contentRestored', data: { targetType: 'post' } },
-    { kind: 'postLiked', actorId: emma.id },
-    { kind: 'commentAdded', actorId: jiwoo.id },
-  ];
-  for (const notification of notifications) {
-    await notifyUser(server.database, server.context, {
-      userId: user.id,
-      link: '/me/posts',
-      ...notification,
-    });
-  }
+/** Fills the inbox of `user` with two read entries and three unread ones. */
+async function seedInbox({ server, user, users: { jiwoo, emma, haneul } }) {
+  const photo = await uploadDemoMedia(server.context, user, await renderScene('wat-arun'));
+  const post = await publishPost(server, user, { mediaIds: [photo.id] });
+  const addComment = ({ api }, text) =>
+    api.post('/comments', { body: buildCommentBody(post, text) });
+
+  await notifyUser(server.database, server.context, {
+    userId: user.id,
+    kind: 'contentRestored',
+    data: { targetType: 'post' },
+  });
+  await haneul.api.put(`/posts/${post.id}/like`);
+  await user.post('/notifications/read').send({}).expect(204);
+  await addComment(emma, 'Beautiful light! Which pier does that ferry leave from? '.repeat(4));
+  await emma.api.put(`/posts/${post.id}/like`);
+  await addComment(jiwoo, '와, 색감이 정말 예뻐요! 몇 시쯤 가셨어요?');
   return '/inbox';
 }
 
-function listStateScenarios(name, route, link) {
-  return [
-    { name: `${name}-guest`, route, link },
-    { name: `${name}-empty`, route, link, user: createUser },
-    ...['loading', 'error', 'offline'].map((state) => ({
-      name: `${name}-${state}`,
-      route,
-      link,
-      user: 'traveler',
-      state,
-    })),
-  ];
+async function seedListingChat({ server, user }) {
+  const seller = await server.createUser({ displayName: LONG_NAME });
+  const listing = await createListing(seller, { price: '450', currency: 'THB' });
+  const { body: thread } = await user.post('/threads').send({ listingId: listing.id });
+  return `/threads/${thread.id}`;
 }
 
 const demoConversation = { route: 'Conversation', user: 'traveler', link: linkToDemoChat('ploy') };
@@ -76,8 +77,13 @@ export default {
   name: 'chat',
   seeds: ['avatars', 'chats'],
   scenarios: [
-    { name: 'header-badges', route: 'Me', user: 'traveler', link: '/me' },
-    { name: 'threads', route: 'Chats', user: 'traveler', link: '/threads' },
+    {
+      name: 'threads',
+      route: 'Chats',
+      user: 'traveler',
+      link: '/threads',
+      otherStates: [...LIST_STATES, 'guest'],
+    },
     {
       name: 'threads-long',
       route: 'Chats',
@@ -87,16 +93,21 @@ export default {
         return '/threads';
       },
     },
-    ...listStateScenarios('threads', 'Chats', '/threads'),
+    { ...demoConversation, name: 'conversation', otherStates: [...QUERY_STATES, 'guest'] },
     {
       ...demoConversation,
-      name: 'conversation',
+      name: 'conversation-translated',
       prepareScreen: ({ page, t }) =>
         page.getByText(t('chat.translate'), { exact: true }).last().click(),
     },
     { ...demoConversation, name: 'conversation-photo', link: linkToDemoChat('jiwoo') },
-    { ...demoConversation, name: 'conversation-loading', state: 'loading' },
-    { ...demoConversation, name: 'conversation-error', state: 'error' },
+    {
+      ...demoConversation,
+      name: 'conversation-photos-denied',
+      state: 'denied',
+      conditions: { photoPermission: 'denied' },
+      prepareScreen: (app) => app.pressControl(app.t('chat.sendPhotos')),
+    },
     { ...demoConversation, name: 'conversation-menu', prepareScreen: openMenu },
     {
       ...demoConversation,
@@ -124,11 +135,7 @@ export default {
         await app.enterText(app.t('chat.message'), LONG_NAME);
       },
     },
-    {
-      ...newConversation,
-      name: 'conversation-empty',
-      link: async (scenarioContext) => (await seedChat(scenarioContext, [])).link,
-    },
+    { ...newConversation, name: 'conversation-empty', link: seedListingChat },
     {
       ...newConversation,
       name: 'conversation-deleted-user',
@@ -139,12 +146,20 @@ export default {
       },
     },
     { ...newConversation, name: 'conversation-group', link: seedGroupChat },
-    { name: 'inbox', route: 'Inbox', user: createUser, link: seedInbox },
-    ...listStateScenarios('inbox', 'Inbox', '/inbox'),
-    ...['undetermined', 'granted', 'denied'].map((notificationPermission) => ({
+    {
+      name: 'inbox',
+      route: 'Inbox',
+      user: createUser,
+      link: seedInbox,
+      otherStates: [...LIST_STATES, 'guest'],
+    },
+    { ...settings, name: 'settings', otherStates: ['guest'] },
+    { ...settings, name: 'settings-granted', conditions: { notificationPermission: 'granted' } },
+    {
       ...settings,
-      name: `settings-${notificationPermission}`,
-      conditions: { notificationPermission },
-    })),
+      name: 'settings-denied',
+      state: 'denied',
+      conditions: { notificationPermission: 'denied' },
+    },
   ],
 };
