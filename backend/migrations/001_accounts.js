@@ -2,6 +2,8 @@ export async function up(knex) {
   await knex.raw(`
     CREATE EXTENSION IF NOT EXISTS cube;
 
+    -- A GiST index on such a point starts with point(lng, lat), which no query uses. The first column
+    -- decides how pages split, and cube's own splits overlap so much that a search reads six times more.
     CREATE FUNCTION to_unit_point(lat float8, lng float8) RETURNS cube
     LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE
     RETURN cube(cube(cube(cosd(lat) * cosd(lng)), cosd(lat) * sind(lng)), sind(lat));
@@ -27,6 +29,8 @@ export async function up(knex) {
       created_at timestamptz(3) NOT NULL DEFAULT now(),
       CHECK (auth_id IS NOT NULL OR deletion_requested_at IS NOT NULL)
     );
+    -- What a list reads of each row's author.
+    CREATE INDEX users_summary_index ON users (id) INCLUDE (is_active, avatar_media_id, display_name);
     CREATE INDEX ON users (deletion_requested_at) WHERE deletion_requested_at IS NOT NULL;
 
     CREATE TABLE sessions (

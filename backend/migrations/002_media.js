@@ -26,7 +26,8 @@ export async function up(knex) {
       CHECK (num_nulls(owner_type, owner_id, sort_index) IN (0, 3)),
       CHECK (owner_id IS NULL OR status = 'ready')
     );
-    CREATE INDEX ON media (owner_id, sort_index) WHERE owner_id IS NOT NULL;
+    CREATE INDEX media_owner_index ON media (owner_id, sort_index)
+      INCLUDE (id, width, height, duration_ms, owner_type, kind, placeholder) WHERE owner_id IS NOT NULL;
     CREATE INDEX ON media (uploader_id) WHERE owner_id IS NULL;
     CREATE INDEX ON media (lease_expires_at) WHERE status = 'processing';
 

@@ -42,7 +42,7 @@ export async function up(knex) {
       search_text text NOT NULL,
       search_grams text[] NOT NULL
     );
-    CREATE INDEX ON cities USING gist (point);
+    CREATE INDEX ON cities USING gist (point(lng, lat), point);
     CREATE INDEX ON cities USING gin (search_grams) WITH (fastupdate = off);
 
     CREATE TABLE loaded_city_files (file_hash text PRIMARY KEY);

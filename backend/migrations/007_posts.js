@@ -1,6 +1,6 @@
 const CATEGORIES = ['hotspot', 'restaurant', 'activity', 'shopping', 'stay'];
 const SORT_COLUMNS = ['created_at', 'like_count'];
-const GRID_CELL_SIZES = [0.00032, 0.0016, 0.008];
+const GRID_CELL_SIZES = [0.024, 0.12, 0.6];
 
 /** The feed's indexes. models/postFeedModel.js says which query uses which. */
 function buildFeedIndexSql() {
@@ -9,24 +9,24 @@ function buildFeedIndexSql() {
       `CREATE INDEX ON posts (${column}, id);`,
       `CREATE INDEX ON posts (category, ${column}, id);`,
       ...GRID_CELL_SIZES.map(
-        (size) => `CREATE INDEX ON posts (to_grid_cell(point, ${size}), ${column}, id, category);`,
+        (size) =>
+          `CREATE INDEX ON posts (to_grid_cell(lat, lng, ${size}), ${column}, id, category);`,
       ),
     ]),
-    'CREATE INDEX ON posts USING gist (point);',
+    'CREATE INDEX ON posts USING gist (point(lng, lat), point);',
     ...CATEGORIES.map(
-      (category) => `CREATE INDEX ON posts USING gist (point) WHERE category = '${category}';`,
+      (category) =>
+        `CREATE INDEX ON posts USING gist (point(lng, lat), point) WHERE category = '${category}';`,
     ),
   ].join('\n');
 }
 
 export async function up(knex) {
   await knex.raw(`
-    -- Numbers the cells of a 3-D grid around the unit sphere. Each axis takes five digits.
-    CREATE FUNCTION to_grid_cell(unit_point cube, cell_size float8) RETURNS bigint
+    -- Numbers the cells of a grid with cell_size in degrees. The longitude takes five digits.
+    CREATE FUNCTION to_grid_cell(lat float8, lng float8, cell_size float8) RETURNS bigint
     LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE
-    RETURN floor((unit_point -> 1) / cell_size) * 1e10
-      + floor((unit_point -> 2) / cell_size) * 1e5
-      + floor((unit_point -> 3) / cell_size);
+    RETURN floor(lat / cell_size) * 1e5 + floor(lng / cell_size);
 
     CREATE TABLE posts (
       id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -52,9 +52,10 @@ export async function up(knex) {
     CREATE TABLE post_likes (
       post_id uuid NOT NULL REFERENCES posts ON DELETE CASCADE,
       user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
-      PRIMARY KEY (post_id, user_id)
+      -- With the user first, the look-ups for one viewer's feed page share an index page.
+      PRIMARY KEY (user_id, post_id)
     );
-    CREATE INDEX ON post_likes (user_id, post_id);
+    CREATE INDEX ON post_likes (post_id);
 
     -- A trigger, so that the count also follows the cascade from a deleted account.
     CREATE FUNCTION update_like_count() RETURNS trigger LANGUAGE plpgsql AS $$
@@ -70,8 +71,9 @@ export async function up(knex) {
       post_id uuid NOT NULL REFERENCES posts ON DELETE CASCADE,
       user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
       created_at timestamptz(3) NOT NULL,
-      PRIMARY KEY (post_id, user_id)
+      PRIMARY KEY (user_id, post_id)
     );
+    CREATE INDEX ON post_saves (post_id);
     CREATE INDEX ON post_saves (user_id, created_at, post_id);
 
     CREATE TABLE comments (
@@ -85,7 +87,7 @@ export async function up(knex) {
       created_at timestamptz(3) NOT NULL,
       UNIQUE (author_id, client_id)
     );
-    CREATE INDEX ON comments (target_id, created_at, id);
+    CREATE INDEX ON comments (target_id, created_at, id) INCLUDE (author_id, moderation_state);
 
     -- target_id has no foreign key, so each table whose rows take comments needs this trigger.
     CREATE FUNCTION delete_target_comments() RETURNS trigger LANGUAGE plpgsql AS $$

@@ -1,6 +1,6 @@
 const AREA_INDEXES_SQL = ['ko', 'en', 'th', 'lo', 'vi']
   .map(
-    (language) => `CREATE INDEX ON phrase_areas USING gist (point)
+    (language) => `CREATE INDEX ON phrase_areas USING gist (point(lng, lat), point)
       WHERE is_listed AND target_lang = '${language}';`,
   )
   .join('\n');

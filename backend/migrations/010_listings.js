@@ -8,6 +8,8 @@ export async function up(knex) {
       client_id uuid NOT NULL,
       created_at timestamptz(3) NOT NULL,
       moderation_state moderation_state NOT NULL DEFAULT 'visible',
+      -- A search reads this from many rows, which is faster before the other texts.
+      search_text text NOT NULL,
       type text NOT NULL
         CHECK (type IN ('travelInfo', 'job', 'meetup', 'realEstate', 'usedCar', 'secondHand')),
       status text NOT NULL DEFAULT 'active' CHECK (status IN ('active', 'reserved', 'closed')),
@@ -23,7 +25,6 @@ export async function up(knex) {
       starts_at timestamptz(3),
       -- The section's own fields.
       details jsonb NOT NULL DEFAULT '{}',
-      search_text text NOT NULL,
       search_grams text[] COLLATE "C" NOT NULL,
       UNIQUE (author_id, client_id)
     );

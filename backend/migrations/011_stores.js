@@ -40,8 +40,11 @@ export async function up(knex) {
       search_grams text[] NOT NULL DEFAULT '{}',
       UNIQUE (owner_id, client_id)
     ) WITH (fillfactor = 80);
-    CREATE INDEX ON businesses USING gist (point) WHERE status = 'approved';
-    CREATE INDEX ON businesses USING gist (point)
+    -- A list reads hours and search_text from the row, and search_grams only from the index.
+    ALTER TABLE businesses ALTER hours SET STORAGE MAIN,
+      ALTER search_text SET STORAGE MAIN, ALTER search_grams SET STORAGE EXTERNAL;
+    CREATE INDEX ON businesses USING gist (point(lng, lat), point) WHERE status = 'approved';
+    CREATE INDEX ON businesses USING gist (point(lng, lat), point)
       WHERE status = 'approved' AND promotion_periods <> '{}';
     CREATE INDEX ON businesses (country_code, popularity, id) WHERE status = 'approved';
     CREATE INDEX ON businesses (status, created_at, id);

@@ -31,8 +31,11 @@ const RANKED_AT_SQL = buildCursorValueSql(NEARBY_KEYSET, 'ranked_at');
 const IS_PROMOTED_NEARBY_SQL = `(promotion_periods <> '{}'
   AND promotion_periods @> ${RANKED_AT_SQL} AND ${buildWithinRadiusSql('point')})`;
 
+// Within one statement, a row's `ctid` finds it again without an index.
+const SELECT_BUSINESSES_SQL = 'SELECT ctid AS row_address, * FROM businesses';
+const ALL_BUSINESSES_SQL = `(${SELECT_BUSINESSES_SQL})`;
 // `OFFSET 0` keeps this scan on the n-gram index and off the sort's.
-const GRAM_MATCHES_SQL = `(SELECT * FROM businesses WHERE ${buildGramMatchSql('businesses')} OFFSET 0)`;
+const GRAM_MATCHES_SQL = `(${SELECT_BUSINESSES_SQL} WHERE ${buildGramMatchSql('businesses')} OFFSET 0)`;
 
 const LOCAL_TIME_SQL = '(CAST(:now AS timestamptz) AT TIME ZONE time_zone)';
 const SQL_BY_FILTER = {
@@ -69,12 +72,16 @@ const PROMOTED_TIER = defineTierList(0, IS_PROMOTED_NEARBY_SQL);
 const UNPROMOTED_TIER = defineTierList(1, `NOT ${IS_PROMOTED_NEARBY_SQL}`);
 
 /** Selects the sort keys of the first rows of `candidatesSql` that are listed and match `filters`. */
-function buildMatchPageSql(list, filters, candidatesSql = list.buildCandidatesSql('businesses')) {
+function buildMatchPageSql(
+  list,
+  filters,
+  candidatesSql = list.buildCandidatesSql(ALL_BUSINESSES_SQL),
+) {
   const activeNames = Object.keys(SQL_BY_FILTER).filter((name) => filters[name]);
   // Unlike a join, the subquery runs only for the rows that are read before the page is full.
   const isListedSql = `(SELECT ${IS_LISTED_SQL} FROM users AS owner WHERE owner.id = owner_id)`;
   return list.buildFirstRowsSql(
-    `SELECT ${Object.keys(list.keyset.columns)} FROM (${candidatesSql}) AS businesses
+    `SELECT row_address, ${Object.keys(list.keyset.columns)} FROM (${candidatesSql}) AS businesses
      WHERE ${[...activeNames.map((name) => SQL_BY_FILTER[name]), isListedSql].join(' AND ')}`,
     ROW_LIMIT_SQL,
   );
@@ -83,7 +90,10 @@ function buildMatchPageSql(list, filters, candidatesSql = list.buildCandidatesSq
 /** Like `buildMatchPageSql`, for a list that is too long to scan for a rare search term. */
 function buildSearchablePageSql(list, filters) {
   if (!filters.query) return buildMatchPageSql(list, filters);
-  const scanSql = list.buildFirstRowsSql(list.buildCandidatesSql('businesses'), SCAN_LIMIT_SQL);
+  const scanSql = list.buildFirstRowsSql(
+    list.buildCandidatesSql(ALL_BUSINESSES_SQL),
+    SCAN_LIMIT_SQL,
+  );
   return buildScannedOrIndexedPageSql(
     buildMatchPageSql(list, filters, scanSql),
     buildMatchPageSql(list, filters, list.buildCandidatesSql(GRAM_MATCHES_SQL)),
@@ -95,7 +105,7 @@ function queryCardPage(database, keyset, sortKeysSql, options) {
     database,
     keyset,
     `SELECT * FROM (${sortKeysSql}) AS sort_keys JOIN LATERAL (
-       SELECT ${BUSINESS_CARD_COLUMNS_SQL} FROM businesses WHERE id = sort_keys.id OFFSET 0
+       SELECT ${BUSINESS_CARD_COLUMNS_SQL} FROM businesses WHERE ctid = row_address OFFSET 0
      ) AS card USING (id)`,
     { ...options, ...(options.query && getSearchBindings(options.query)) },
   );

@@ -13,7 +13,8 @@ import {
   ROW_LIMIT_SQL,
 } from './fragments/pagination.js';
 import { buildTextMatchSql, getSearchBindings } from './fragments/textSearch.js';
-import { LISTING_COLUMNS_SQL, VISIBLE_AUTHOR_JOIN_SQL } from './listingModel.js';
+import { buildVisibleRowsSql } from './fragments/visibleRows.js';
+import { LISTING_COLUMNS_SQL, VISIBLE_LISTINGS_SQL } from './listingModel.js';
 
 const SAMPLED_ROW_COUNT = 800;
 const MIN_COMMON_MATCH_COUNT = 3;
@@ -22,6 +23,8 @@ const SCAN_LIMIT_SQL = `${ROW_LIMIT_SQL} * ${MAX_SCANNED_ROWS_PER_RESULT}`;
 // Unlike `ALL`, this makes the planner prefer an ordered index scan to a sort.
 const NO_LIMIT_SQL = '(SELECT CAST(NULL AS integer))';
 const UNSCOPED_INDEX_PREDICATE_SQL = "title <> ''";
+// Within one statement, a row's `ctid` finds it again without an index.
+const SELECT_LISTINGS_SQL = 'SELECT ctid AS row_address, * FROM listings';
 
 function defineSort(valueSql, valueType, direction) {
   return { valueSql, keyset: { direction, columns: { sort_value: valueType, id: 'uuid' } } };
@@ -37,25 +40,24 @@ const SORTS = {
 
 const CONDITION_BY_TYPE = buildConditionsByValue('type', LISTING_TYPES);
 
-// A null binding turns its filter off, so that every combination shares one prepared statement.
-const FILTER_SQL = [
+const FILTERS = [
   ['status', 'text', 'status ='],
   ['startsAfter', 'timestamptz', `${SORTS.soonest.valueSql} >`],
   ['priceMin', 'float8', 'local_price >='],
   ['priceMax', 'float8', 'local_price <='],
   ['detailsPredicate', 'jsonpath', 'details @@'],
-]
-  .map(([name, type, comparisonSql]) => {
-    const bindingSql = buildOpaqueBindingSql(name, type);
-    return `(${bindingSql} IS NULL OR ${comparisonSql} ${bindingSql})`;
-  })
-  .join(' AND ');
+];
+// A null binding turns its filter off, so that every combination shares one prepared statement.
+const FILTER_SQL = FILTERS.map(([name, type, comparisonSql]) => {
+  const bindingSql = buildOpaqueBindingSql(name, type);
+  return `(${bindingSql} IS NULL OR ${comparisonSql} ${bindingSql})`;
+}).join(' AND ');
 
 const joinConditions = (conditions) => conditions.filter(Boolean).join(' AND ') || 'true';
 
 /** Selects the columns that the sort, the filters and visibility read. */
 function buildCandidatesSql({ sort }, sourceSql) {
-  return `SELECT id, author_id, moderation_state, status, local_price, starts_at, details,
+  return `SELECT row_address, id, author_id, moderation_state, status, local_price, starts_at, details,
       search_text, ${SORTS[sort].valueSql} AS sort_value
     FROM (${sourceSql}) AS listings`;
 }
@@ -74,7 +76,7 @@ function buildScopeSql({ type, countryCode, cityId, authorId }) {
 function buildOrderedScanSql(options, limitSql) {
   return buildPageSql(
     SORTS[options.sort].keyset,
-    buildCandidatesSql(options, `SELECT * FROM listings WHERE ${buildScopeSql(options)}`),
+    buildCandidatesSql(options, `${SELECT_LISTINGS_SQL} WHERE ${buildScopeSql(options)}`),
     limitSql,
   );
 }
@@ -84,7 +86,7 @@ function buildGramScanSql(options) {
   return buildCandidatesSql(
     options,
     `SELECT listings.* FROM unnest(${buildOpaqueBindingSql('gramPrefixes', 'text[]')}) AS prefix, LATERAL (
-       SELECT * FROM listings
+       ${SELECT_LISTINGS_SQL}
        WHERE search_grams @> ARRAY(SELECT prefix || unnest(${buildOpaqueBindingSql('searchGrams', 'text[]')}))
        OFFSET 0
      ) AS listings WHERE ${buildScopeSql(options)}`,
@@ -94,12 +96,15 @@ function buildGramScanSql(options) {
 /** The matches are sorted before the join, so that only a page's worth of authors is read. */
 function buildMatchPageSql(options, candidatesSql) {
   const { keyset } = SORTS[options.sort];
-  const conditionSql = joinConditions([options.query && buildTextMatchSql('listings'), FILTER_SQL]);
+  const conditionSql = joinConditions([
+    options.query && buildTextMatchSql('listings'),
+    options.hasFilters && FILTER_SQL,
+  ]);
   const matchesSql = `SELECT * FROM (${candidatesSql}) AS listings WHERE ${conditionSql}`;
+  const visibleMatchesSql = buildVisibleRowsSql(`(${buildPageSql(keyset, matchesSql, 'ALL')})`);
   return buildPageSql(
     keyset,
-    `SELECT listings.id, sort_value
-     FROM (${buildPageSql(keyset, matchesSql, 'ALL')}) AS listings ${VISIBLE_AUTHOR_JOIN_SQL}`,
+    `SELECT row_address, id, author, sort_value FROM (${visibleMatchesSql}) AS listings`,
   );
 }
 
@@ -123,18 +128,21 @@ function buildSortKeysSql(options) {
 }
 
 function buildListSql(options) {
-  return `SELECT listings.*, sort_value FROM (${buildSortKeysSql(options)}) AS page, LATERAL (
-      SELECT ${LISTING_COLUMNS_SQL}
-      FROM listings JOIN users AS author ON author.id = listings.author_id
-      WHERE listings.id = page.id OFFSET 0
-    ) AS listings`;
+  return `SELECT ${LISTING_COLUMNS_SQL}, sort_value FROM (${buildSortKeysSql(options)}) AS page,
+    LATERAL (SELECT *, page.author FROM listings WHERE ctid = row_address OFFSET 0) AS listings`;
 }
 
 const getListSql = memoize(buildListSql, JSON.stringify);
 
 /** Reduces `options` to what the SQL text depends on. The other values are bindings. */
-function getSqlOptions({ sort, type, countryCode, cityId, authorId, query }) {
-  return { sort, type, ...mapValues({ countryCode, cityId, authorId, query }, Boolean) };
+function getSqlOptions({ sort, type, countryCode, cityId, authorId, query, ...filters }) {
+  const hasFilters = FILTERS.some(([name]) => filters[name] !== null);
+  return {
+    sort,
+    type,
+    hasFilters,
+    ...mapValues({ countryCode, cityId, authorId, query }, Boolean),
+  };
 }
 
 /** Returns the section's filters as a JSON path predicate: `$.fuel == "diesel" && $.year >= 2018`. */
@@ -158,7 +166,7 @@ function buildDetailsPredicate(options) {
 /** `options` is a parsed `listingQuerySchema` with `viewerId`, `now` and an optional `authorId`. */
 export function listListings(database, options) {
   const { query, status = null, priceMin = null, priceMax = null } = options;
-  return queryPage(database, SORTS[options.sort].keyset, getListSql(getSqlOptions(options)), {
+  const bindings = {
     ...options,
     ...(query && getSearchBindings(query)),
     // The soonest meetup is the first that has not started.
@@ -169,7 +177,13 @@ export function listListings(database, options) {
     startsAfter: status === 'active' && !options.authorId ? options.now : null,
     detailsPredicate: buildDetailsPredicate(options),
     gramPrefixes: listGramPrefixes(options),
-  });
+  };
+  return queryPage(
+    database,
+    SORTS[options.sort].keyset,
+    getListSql(getSqlOptions(bindings)),
+    bindings,
+  );
 }
 
 export function listFavoriteListings(database, options) {
@@ -177,8 +191,7 @@ export function listFavoriteListings(database, options) {
     database,
     createTimeKeyset('sort_value'),
     `SELECT ${LISTING_COLUMNS_SQL}, favorite.created_at AS sort_value
-     FROM listing_favorites AS favorite JOIN listings ON listings.id = favorite.listing_id
-       ${VISIBLE_AUTHOR_JOIN_SQL}
+     FROM listing_favorites AS favorite JOIN ${VISIBLE_LISTINGS_SQL} ON listings.id = favorite.listing_id
      WHERE favorite.user_id = :viewerId`,
     options,
   );

@@ -1,20 +1,21 @@
 import { insertOnce, queryRow, queryRows } from '../database/queries.js';
 import { buildCommentCountSql } from './commentModel.js';
 import { buildVisibleAuthorJoinSql } from './fragments/visibility.js';
+import { buildVisibleRowsSql } from './fragments/visibleRows.js';
 import { buildMediaListSql } from './mediaModel.js';
 import { ATTENDANCE_JSON_SQL } from './meetupAttendeeModel.js';
-import { buildUserSummarySql } from './userModel.js';
 
 const MAX_LOCAL_PRICE_DRIFT = 0.01;
 
-export const VISIBLE_AUTHOR_JOIN_SQL = buildVisibleAuthorJoinSql('listings');
+const VISIBLE_AUTHOR_JOIN_SQL = buildVisibleAuthorJoinSql('listings');
+export const VISIBLE_LISTINGS_SQL = `(${buildVisibleRowsSql('listings')}) AS listings`;
 
-/** The input of `serializeListing`, from `listings` and its `author`. */
+/** The input of `serializeListing`, from a relation `listings` made by `buildVisibleRowsSql`. */
 export const LISTING_COLUMNS_SQL = `
   listings.id, listings.author_id, listings.type, listings.status, listings.title, listings.body,
   listings.country_code, listings.city_id, listings.neighborhood, listings.price, listings.currency,
   listings.starts_at, listings.details, listings.moderation_state, listings.created_at,
-  ${buildUserSummarySql('author')} AS author,
+  listings.author,
   ${buildMediaListSql('listing', 'listings.id')} AS media,
   (SELECT count(*) FROM listing_favorites WHERE listing_id = listings.id) AS favorite_count,
   (SELECT true FROM listing_favorites WHERE listing_id = listings.id AND user_id = :viewerId) IS TRUE
@@ -44,7 +45,7 @@ export function insertListing(database, values) {
 export function findVisibleListing(database, { id, viewerId }) {
   return queryRow(
     database,
-    `SELECT ${LISTING_COLUMNS_SQL} FROM listings ${VISIBLE_AUTHOR_JOIN_SQL} WHERE listings.id = :id`,
+    `SELECT ${LISTING_COLUMNS_SQL} FROM ${VISIBLE_LISTINGS_SQL} WHERE listings.id = :id`,
     { id, viewerId },
   );
 }

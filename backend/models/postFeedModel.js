@@ -1,11 +1,9 @@
 // Each page of the feed is one statement whose cost does not depend on the total number of posts.
 // docs/performance.md explains the query for an area.
-import { convertKmToChord } from '@majung/common/rules/geo.js';
+import { getBoundingBox } from '@majung/common/rules/geo.js';
 import { POST_CATEGORIES } from '@majung/common/schemas/postSchemas.js';
-import range from 'lodash-es/range.js';
 import { buildConditionsByValue } from '../database/queries.js';
 import {
-  BOUNDING_BOX_SQL,
   buildChordSql,
   buildNearestSql,
   buildWithinRadiusSql,
@@ -19,7 +17,8 @@ import {
   queryPage,
   ROW_LIMIT_SQL,
 } from './fragments/pagination.js';
-import { buildVisiblePostsSql, IS_LOCATION_REVEALED_SQL, POST_COLUMNS_SQL } from './postModel.js';
+import { buildVisibleRowsSql } from './fragments/visibleRows.js';
+import { IS_LOCATION_REVEALED_SQL, POST_COLUMNS_SQL } from './postModel.js';
 
 const KEYSET_BY_SORT = {
   latest: NEWEST_FIRST,
@@ -29,19 +28,20 @@ const KEYSET_BY_SORT = {
 
 const CONDITION_BY_CATEGORY = buildConditionsByValue('posts.category', POST_CATEGORIES);
 
-/** The indexed grids. Their cells are as wide as circles with a radius of 1, 5 and 25 km. */
-const GRID_CELL_SIZES = [0.00032, 0.0016, 0.008];
-const BOX_CORNER_COUNT = 8;
+/** The indexed grids, in degrees. Up to latitude 41, their cells fit radii of 1, 5 and 25 km. */
+const GRID_CELL_SIZES = [0.024, 0.12, 0.6];
+const BOX_CORNER_NUMBERS = [1, 2, 3, 4];
 const MAX_SCANNED_ROWS_PER_RESULT = 100;
 const SCAN_LIMIT_SQL = `${ROW_LIMIT_SQL} * ${MAX_SCANNED_ROWS_PER_RESULT}`;
 
 /** The radius is applied to the nearest rows afterwards. Inside, it makes the planner sort the area. */
 function buildNearestFeedSql({ keyset, categorySql, radiusKm }) {
-  const postsSql = buildVisiblePostsSql(
-    `(SELECT *, ${buildChordSql('point')} AS chord FROM posts)`,
+  const postsSql = buildVisibleRowsSql(
+    `(SELECT *, ${buildChordSql('point')} AS chord FROM posts
+      WHERE ${categorySql} AND ${IS_LOCATION_REVEALED_SQL})`,
   );
   const nearestSql = buildNearestSql({
-    sourceSql: `${postsSql} WHERE ${categorySql} AND ${IS_LOCATION_REVEALED_SQL}`,
+    sourceSql: postsSql,
     conditionSql: buildAfterCursorSql(keyset),
     limitSql: ROW_LIMIT_SQL,
   });
@@ -49,25 +49,29 @@ function buildNearestFeedSql({ keyset, categorySql, radiusKm }) {
     WHERE ${radiusKm === undefined ? 'true' : 'chord <= :radiusChord'}`;
 }
 
+/** Returns the smallest size of which two by two cells cover the box, if there is one. */
+function findCellSize({ south, north, west, east }) {
+  return GRID_CELL_SIZES.find((size) => size > Math.max(north - south, east - west));
+}
+
 /**
  * Selects a superset of the circle's posts in sort order: those of the grid cells under the corners
- * of its bounding box, merged from one index scan each. A circle wider than any cell gets all posts.
+ * of its bounding box, merged from one index scan each. Without a `cellSize`, it selects all posts.
  */
-function buildSurroundingPostsSql({ keyset, categorySql, radiusKm }) {
-  const buildScanSql = (cellSql) =>
-    buildPageSql(keyset, `SELECT * FROM posts WHERE ${cellSql} AND ${categorySql}`, SCAN_LIMIT_SQL);
-  const cellSize = GRID_CELL_SIZES.find((size) => size >= 2 * convertKmToChord(radiusKm));
+function buildSurroundingPostsSql({ keyset, categorySql, cellSize }) {
+  const buildScanSql = (areaSql) =>
+    buildPageSql(keyset, `SELECT * FROM posts WHERE ${areaSql} AND ${categorySql}`, SCAN_LIMIT_SQL);
   if (!cellSize) return buildScanSql('true');
 
-  const cellScans = range(1, BOX_CORNER_COUNT + 1).map((index) =>
-    buildScanSql(`to_grid_cell(point, ${cellSize}) = (SELECT cells[${index}] FROM grid)`),
+  const cellSql = `to_grid_cell(lat, lng, ${cellSize})`;
+  const cellScans = BOX_CORNER_NUMBERS.map((number) =>
+    buildScanSql(`${cellSql} = (SELECT cells[${number}] FROM grid)`),
   );
   return `
     WITH grid AS (
-      SELECT array_agg(DISTINCT to_grid_cell(cube(ARRAY[box -> x, box -> y, box -> z]), ${cellSize}))
-        AS cells
-      FROM ${BOUNDING_BOX_SQL} AS bounds (box),
-        unnest(ARRAY[1, 4]) AS x, unnest(ARRAY[2, 5]) AS y, unnest(ARRAY[3, 6]) AS z
+      SELECT array_agg(DISTINCT ${cellSql}) AS cells
+      FROM unnest(CAST(ARRAY[:south, :north] AS float8[])) AS lat,
+        unnest(CAST(ARRAY[:west, :east] AS float8[])) AS lng
     )
     ${buildPageSql(keyset, `(${cellScans.join(') UNION ALL (')})`, SCAN_LIMIT_SQL)}`;
 }
@@ -79,27 +83,30 @@ function buildAreaPageSql(options) {
   // `OFFSET 0` keeps this scan on the GiST index and off the sort's.
   const indexedPostsSql = `(SELECT * FROM posts WHERE ${categorySql} AND ${isInAreaSql} OFFSET 0)`;
   return buildScannedOrIndexedPageSql(
-    buildPageSql(keyset, buildVisiblePostsSql(scannedPostsSql)),
-    buildPageSql(keyset, buildVisiblePostsSql(indexedPostsSql)),
+    buildPageSql(keyset, buildVisibleRowsSql(scannedPostsSql)),
+    buildPageSql(keyset, buildVisibleRowsSql(indexedPostsSql)),
   );
 }
 
-function buildFeedSql({ sort, category, radiusKm }) {
+function buildFeedSql({ sort, category, radiusKm }, cellSize) {
   const categorySql = category ? CONDITION_BY_CATEGORY[category] : 'true';
-  const options = { keyset: KEYSET_BY_SORT[sort], categorySql, radiusKm };
+  const options = { keyset: KEYSET_BY_SORT[sort], categorySql, radiusKm, cellSize };
   if (sort === 'distance') return buildNearestFeedSql(options);
 
   const postsSql =
     radiusKm === undefined
-      ? `${buildVisiblePostsSql()} WHERE ${categorySql}`
+      ? buildVisibleRowsSql(`(SELECT * FROM posts WHERE ${categorySql})`)
       : buildAreaPageSql(options);
   return `SELECT ${POST_COLUMNS_SQL} FROM (${postsSql}) AS posts`;
 }
 
 /** `options` is a parsed `feedQuerySchema` with `viewerId` and `now`. */
 export function listFeedPosts(database, options) {
-  return queryPage(database, KEYSET_BY_SORT[options.sort], buildFeedSql(options), {
+  const box = options.radiusKm && getBoundingBox(options);
+  const feedSql = buildFeedSql(options, box && findCellSize(box));
+  return queryPage(database, KEYSET_BY_SORT[options.sort], feedSql, {
     ...options,
+    ...box,
     ...getDistanceBindings(options),
   });
 }

@@ -2,14 +2,15 @@ import { insertOnce, queryRow } from '../database/queries.js';
 import { buildCommentCountSql } from './commentModel.js';
 import { createTimeKeyset, NEWEST_FIRST, queryPage } from './fragments/pagination.js';
 import { buildVisibleAuthorJoinSql } from './fragments/visibility.js';
+import { buildVisibleRowsSql } from './fragments/visibleRows.js';
 import { buildMediaListSql } from './mediaModel.js';
-import { buildUserSummarySql } from './userModel.js';
 
 const VISIBLE_AUTHOR_JOIN_SQL = buildVisibleAuthorJoinSql('posts');
+const VISIBLE_POSTS_SQL = `(${buildVisibleRowsSql('posts')}) AS posts`;
 
 export const IS_LOCATION_REVEALED_SQL = '((posts.location_reveal_instant > :now) IS NOT TRUE)';
 
-/** The input of `serializePost`, from a relation `posts` made by `buildVisiblePostsSql`. */
+/** The input of `serializePost`, from a relation `posts` made by `buildVisibleRowsSql`. */
 export const POST_COLUMNS_SQL = `
   posts.id, posts.author, posts.category, posts.caption, posts.lat, posts.lng, posts.place_name,
   posts.location_reveal_at, posts.like_count, posts.moderation_state, posts.created_at,
@@ -21,12 +22,6 @@ export const POST_COLUMNS_SQL = `
   (SELECT true FROM post_saves WHERE post_id = posts.id AND user_id = :viewerId) IS TRUE
     AS is_saved`;
 
-/** Selects the rows of `sourceSql` that `:viewerId` may see, each with its author's summary. */
-export function buildVisiblePostsSql(sourceSql = 'posts') {
-  return `SELECT posts.*, ${buildUserSummarySql('author')} AS author
-    FROM ${sourceSql} AS posts ${VISIBLE_AUTHOR_JOIN_SQL}`;
-}
-
 export function insertPost(database, values) {
   return insertOnce(database, 'posts', ['authorId', 'clientId'], values);
 }
@@ -34,7 +29,7 @@ export function insertPost(database, values) {
 export function findVisiblePost(database, { id, viewerId, now }) {
   return queryRow(
     database,
-    `SELECT ${POST_COLUMNS_SQL} FROM (${buildVisiblePostsSql()}) AS posts WHERE posts.id = :id`,
+    `SELECT ${POST_COLUMNS_SQL} FROM ${VISIBLE_POSTS_SQL} WHERE posts.id = :id`,
     { id, viewerId, now },
   );
 }
@@ -71,7 +66,7 @@ export function listPostsByAuthor(database, options) {
   return queryPage(
     database,
     NEWEST_FIRST,
-    `SELECT ${POST_COLUMNS_SQL} FROM (${buildVisiblePostsSql()}) AS posts
+    `SELECT ${POST_COLUMNS_SQL} FROM ${VISIBLE_POSTS_SQL}
      WHERE posts.author_id = :authorId`,
     options,
   );
@@ -91,7 +86,7 @@ export function listSavedPosts(database, options) {
     database,
     createTimeKeyset('saved_at'),
     `SELECT ${POST_COLUMNS_SQL}, saves.created_at AS saved_at
-     FROM post_saves AS saves JOIN (${buildVisiblePostsSql()}) AS posts ON posts.id = saves.post_id
+     FROM post_saves AS saves JOIN ${VISIBLE_POSTS_SQL} ON posts.id = saves.post_id
      WHERE saves.user_id = :viewerId`,
     options,
   );

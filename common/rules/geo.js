@@ -1,6 +1,7 @@
 export const EARTH_RADIUS_KM = 6371;
 
 const toRadians = (degrees) => (degrees * Math.PI) / 180;
+const toDegrees = (radians) => (radians * 180) / Math.PI;
 
 /** Returns `[x, y, z]` on the unit sphere, the form in which the database indexes positions. */
 function toUnitVector({ lat, lng }) {
@@ -25,6 +26,20 @@ export function getDistanceKm(origin, destination) {
   const destinationVector = toUnitVector(destination);
   const differences = toUnitVector(origin).map((value, axis) => value - destinationVector[axis]);
   return convertChordToKm(Math.hypot(...differences));
+}
+
+/** Returns the box around a circle, or null if the circle reaches a pole or the antimeridian. */
+export function getBoundingBox({ lat, lng, radiusKm }) {
+  const latOffset = toDegrees(radiusKm / EARTH_RADIUS_KM);
+  const farthestLat = Math.abs(lat) + latOffset;
+  const lngOffset = latOffset / Math.cos(toRadians(farthestLat));
+  if (farthestLat >= 90 || Math.abs(lng) + lngOffset >= 180) return null;
+  return {
+    south: lat - latOffset,
+    north: lat + latOffset,
+    west: lng - lngOffset,
+    east: lng + lngOffset,
+  };
 }
 
 /** Returns a copy of `locations`, each with `lat` and `lng`, ordered nearest to `origin` first. */

@@ -4,7 +4,7 @@ import { convertKmToChord } from '@majung/common/rules/geo.js';
 
 // As subqueries, these are computed once for a statement and not once for each row.
 const ORIGIN_SQL = '(SELECT to_unit_point(:originLat, :originLng))';
-export const BOUNDING_BOX_SQL = `(SELECT cube_enlarge(${ORIGIN_SQL}, :radiusChord, 3))`;
+const BOUNDING_BOX_SQL = `(SELECT cube_enlarge(${ORIGIN_SQL}, :radiusChord, 3))`;
 
 /** Returns the bindings for the fragments in this file. */
 export function getDistanceBindings({ lat, lng, radiusKm }) {
