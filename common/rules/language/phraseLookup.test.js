@@ -34,6 +34,17 @@ for (const [targetLang, expected] of Object.entries(STATION_TRANSLATIONS)) {
   }
 }
 
+for (const [text, language, expectedId] of [
+  ['I have a tree nut allergy', 'en', 'allergic-to.tree-nut'],
+  ['견과류 알레르기가 있어요', 'ko', 'allergic-to.tree-nut'],
+  ["I'm allergic to shellfish", 'en', 'allergic-to.shellfish'],
+  ['갑각류는 빼 주세요', 'ko', 'without.crustacean'],
+]) {
+  test(`resolves "${text}" to ${expectedId}`, () => {
+    assert.equal(findPhraseId(text, language), expectedId);
+  });
+}
+
 for (const language of PHRASE_LANGUAGES) {
   test(`resolves every displayed ${language} text back to its phrase`, () => {
     const listTexts = (entry) =>
