@@ -35,6 +35,7 @@ function AndroidDialog({ mode, value, minimumDate, maximumDate, onChange, onDism
       maximumDate,
       onValueChange: (_event, date) => handleChange(date),
       onDismiss: () => handleDismiss(),
+      onError: () => handleDismiss(),
     }),
   );
 

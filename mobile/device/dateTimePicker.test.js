@@ -51,3 +51,12 @@ test("unmounting closes Android's dialog", () => {
   screen.unmount();
   expect(DateTimePickerAndroid.dismiss).toHaveBeenCalledTimes(DIALOG_COUNT);
 });
+
+test('an Android dialog that fails to open counts as dismissed', () => {
+  const onDismiss = jest.fn();
+  DateTimePickerAndroid.open.mockImplementationOnce(({ onError }) =>
+    onError(new Error('No activity')),
+  );
+  render(createPicker({ onDismiss }));
+  expect(onDismiss).toHaveBeenCalledTimes(DIALOG_COUNT);
+});

@@ -2,7 +2,9 @@
 import { File } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
-import { getAvailableVoicesAsync } from 'expo-speech';
+import { getAvailableVoicesAsync, speak } from 'expo-speech';
+import { createVideoPlayer } from 'expo-video';
+import { Platform } from 'react-native';
 import { fileSystem } from './fileSystem.js';
 import { mediaPicker } from './mediaPicker.js';
 import { speech } from './speech.js';
@@ -14,11 +16,24 @@ jest.mock('expo-image-manipulator', () => ({
 }));
 jest.mock('expo-image-picker');
 jest.mock('expo-speech');
+jest.mock('expo-video', () => ({ createVideoPlayer: jest.fn() }));
+
+const JPEG_URI = 'file:///converted.jpg';
 
 function mockFileHandle(readBytes) {
   const handle = { size: 10, readBytes, close: jest.fn() };
   File.mockImplementation(() => ({ open: () => handle }));
   return handle;
+}
+
+function mockManipulator() {
+  const manipulator = {
+    resize: jest.fn(),
+    renderAsync: async () => ({ saveAsync: async () => ({ uri: JPEG_URI }), release: jest.fn() }),
+    release: jest.fn(),
+  };
+  ImageManipulator.manipulate.mockReturnValueOnce(manipulator);
+  return manipulator;
 }
 
 test('a range that passes the end of a file is shortened', async () => {
@@ -51,14 +66,30 @@ test.each([
   [{ width: 3000, height: 4000 }, [{ height: 2000 }]],
   [{ width: 800, height: 600 }, []],
 ])('a photo of %j is resized with %j', async (size, expectedResizes) => {
-  const manipulator = {
-    resize: jest.fn(),
-    renderAsync: async () => ({ saveAsync: jest.fn(), release: jest.fn() }),
-    release: jest.fn(),
-  };
-  ImageManipulator.manipulate.mockReturnValueOnce(manipulator);
+  const manipulator = mockManipulator();
   await mediaPicker.convertToJpeg({ uri: 'file:///photo.heic', ...size }, 2000);
   expect(manipulator.resize.mock.calls.flat()).toEqual(expectedResizes);
+});
+
+test('a poster waits for a player that has no frame yet', async () => {
+  const frame = { requestedTime: 0 };
+  createVideoPlayer.mockReturnValueOnce({
+    replaceAsync: jest.fn(),
+    generateThumbnailsAsync: jest.fn().mockResolvedValueOnce([]).mockResolvedValue([frame]),
+    release: jest.fn(),
+  });
+  mockManipulator();
+  await mediaPicker.createVideoPoster('file:///video.mov');
+  expect(ImageManipulator.manipulate).toHaveBeenLastCalledWith(frame);
+});
+
+test('a voice is named on Android only', async () => {
+  speak.mockImplementationOnce((_text, { onDone }) => onDone());
+  await speech.speakText('สวัสดี', { voice: { identifier: 'thai', language: 'th-TH' }, rate: 1 });
+  expect(speak.mock.lastCall[1]).toMatchObject({
+    language: 'th-TH',
+    voice: Platform.select({ android: 'thai', ios: undefined }),
+  });
 });
 
 test('a voice that needs the network is skipped', async () => {

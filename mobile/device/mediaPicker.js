@@ -10,6 +10,8 @@ import { toPermissionStatus } from './permissionStatus.js';
 
 const JPEG_QUALITY = 0.85;
 const POSTER_SIZE = { maxWidth: 480, maxHeight: 480 };
+const FRAME_ATTEMPT_COUNT = 10;
+const FRAME_RETRY_DELAY_MS = 100;
 
 async function saveAsJpeg(manipulator) {
   const image = await manipulator.renderAsync();
@@ -20,6 +22,16 @@ async function saveAsJpeg(manipulator) {
     image.release();
     manipulator.release();
   }
+}
+
+/** On iOS, `replaceAsync` resolves before the player has its source, which then gives no frames. */
+async function readFirstFrame(player) {
+  for (let attempt = 0; attempt < FRAME_ATTEMPT_COUNT; attempt += 1) {
+    const [frame] = await player.generateThumbnailsAsync([0], POSTER_SIZE);
+    if (frame) return frame;
+    await new Promise((resolve) => setTimeout(resolve, FRAME_RETRY_DELAY_MS));
+  }
+  throw new Error(`The video has no frame after ${FRAME_ATTEMPT_COUNT} attempts`);
 }
 
 export const mediaPicker = {
@@ -58,7 +70,7 @@ export const mediaPicker = {
     const player = createVideoPlayer(null);
     try {
       await player.replaceAsync(uri);
-      const [frame] = await player.generateThumbnailsAsync([0], POSTER_SIZE);
+      const frame = await readFirstFrame(player);
       return (await saveAsJpeg(ImageManipulator.manipulate(frame))).uri;
     } finally {
       player.release();
