@@ -8,13 +8,10 @@ import { acceptSubprotocolToken, browserMiddleware } from './backend/browserSupp
 import { createDatabaseIfMissing } from './backend/databaseAdministration.js';
 import { createDevAdapters } from './backend/devAdapters.js';
 import { loadDevConfig } from './backend/devSettings.js';
+import { logMessage, MESSAGE_LOG_PATH } from './backend/messageLog.js';
 import { TEST_LOGINS } from './demo/demoUsers.js';
-import { seedDemoData } from './demo/index.js';
+import { hasDemoData, seedDemoData } from './demo/index.js';
 import { PHONE_METRO_PORT, PREVIEW_METRO_PORT, runMetroServers } from './metroServers.js';
-
-function printMessage({ channel, to, subject, text }) {
-  console.log(`[${channel} to ${to}] ${subject ?? text}`);
-}
 
 async function printInstructions(apiUrl) {
   const phoneUrl = `exp://${new URL(apiUrl).hostname}:${PHONE_METRO_PORT}`;
@@ -27,6 +24,7 @@ async function printInstructions(apiUrl) {
       `Phone    ${phoneUrl} (scan the code to open it in Expo Go)`,
       `Preview  http://localhost:${PREVIEW_METRO_PORT}/preview.html`,
       `API      ${apiUrl}`,
+      `Messages ${MESSAGE_LOG_PATH} (every e-mail and SMS)`,
       '',
       'Test logins (each sign-in code is printed here):',
       ...loginLines,
@@ -44,13 +42,15 @@ await runCommand(async () => {
 
   const server = await startServer({
     config,
-    adapters: createDevAdapters(config, { onMessage: printMessage }),
+    adapters: createDevAdapters(config, { onMessage: logMessage }),
     logger: createLogger({ level: 'warn', destination: createPrettyStream() }),
     leadingMiddleware: browserMiddleware,
   });
   acceptSubprotocolToken(server.httpServer);
 
-  console.log('Preparing demo data. The first start takes about a minute.');
+  if (!(await hasDemoData(server.context.database))) {
+    console.log('Creating the demo data. This happens once and takes about a minute.');
+  }
   await seedDemoData(server.context);
   await printInstructions(config.publicUrl);
   await runMetroServers(config.publicUrl);

@@ -55,8 +55,11 @@ const SHAPES = {
 const ICON_UNITS = 32;
 const PADDED_UNITS = 42;
 // The icons' inner-shadow filters use sub-unit offsets, which band when rasterized small.
-const RASTER_SIZE = 900;
+const RASTER_SIZE = 768;
 const SHADOW_OPACITY = 0.26;
+
+// Rasterizing takes most of a picture's time, and many pictures share an illustration.
+const rasterPromiseByName = new Map();
 
 function getIconMarkup(name) {
   // The icon set is 100 MB of JSON, so it loads on first use and not on import.
@@ -69,15 +72,20 @@ function getIconMarkup(name) {
   return icons[name].body;
 }
 
-async function renderIllustrationOverlays(name, [centerX, centerY, size]) {
+function rasterizeIllustration(name) {
   const origin = (ICON_UNITS - PADDED_UNITS) / 2;
   const document = createDocument(getIconMarkup(name), {
     width: RASTER_SIZE,
     height: RASTER_SIZE,
     viewBox: [origin, origin, PADDED_UNITS, PADDED_UNITS],
   });
+  return sharp(document).png({ compressionLevel: 1 }).toBuffer();
+}
+
+async function renderIllustrationOverlays(name, [centerX, centerY, size]) {
+  if (!rasterPromiseByName.has(name)) rasterPromiseByName.set(name, rasterizeIllustration(name));
+  const raster = await rasterPromiseByName.get(name);
   const paddedSize = Math.round((size * PADDED_UNITS) / ICON_UNITS);
-  const raster = await sharp(document).png({ compressionLevel: 0 }).toBuffer();
   const icon = await sharp(raster).resize(paddedSize).png({ compressionLevel: 0 }).toBuffer();
   const shadow = await sharp(icon)
     .blur(size / 30)

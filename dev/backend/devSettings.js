@@ -10,7 +10,11 @@ import { DEV_DATABASE_URL } from './databaseAdministration.js';
 const { lanNetwork } = createRequire(import.meta.url)('lan-network');
 
 // These files belong to the database, which outlives a checkout and can be shared by several.
-const DEV_DATA_DIRECTORY = path.join(homedir(), '.majung', new URL(DEV_DATABASE_URL).pathname);
+export const DEV_DATA_DIRECTORY = path.join(
+  homedir(),
+  '.majung',
+  new URL(DEV_DATABASE_URL).pathname,
+);
 
 /** The secret is generated once, so that sessions survive a restart. */
 function loadJwtSecret() {

@@ -24,18 +24,27 @@ async function signInDemoUsers(context) {
   return users;
 }
 
+async function listPendingSeeds(database) {
+  await database.raw('CREATE TABLE IF NOT EXISTS demo_seeds (name text PRIMARY KEY)');
+  const completedNames = await database('demoSeeds').pluck('name');
+  const seeds = await importDirectory(SEEDS_URL, 'Seed.js');
+  return seeds.filter(({ name }) => !completedNames.includes(name));
+}
+
+export async function hasDemoData(database) {
+  return (await listPendingSeeds(database)).every((seed) => seed.runsOnEveryStart);
+}
+
 /**
  * Runs the seeds in seeds/, or those in `seedNames`, in file name order against a running server.
  * A seed is `{ name, seedData({ context, users }), runsOnEveryStart? }` and runs once per database.
  */
 export async function seedDemoData(context, seedNames) {
   const { database } = context;
-  await database.raw('CREATE TABLE IF NOT EXISTS demo_seeds (name text PRIMARY KEY)');
-  const completedNames = await database('demoSeeds').pluck('name');
   const users = await signInDemoUsers(context);
 
-  for (const { name, seedData, runsOnEveryStart } of await importDirectory(SEEDS_URL, 'Seed.js')) {
-    if (completedNames.includes(name) || (seedNames && !seedNames.includes(name))) continue;
+  for (const { name, seedData, runsOnEveryStart } of await listPendingSeeds(database)) {
+    if (seedNames && !seedNames.includes(name)) continue;
     await seedData({ context, users });
     if (!runsOnEveryStart) await database('demoSeeds').insert({ name });
   }
