@@ -20,6 +20,13 @@ test('a chosen language survives a restart', async () => {
   expect(await screen.findByRole('tab', { name: '커뮤니티' })).toBeVisible();
 });
 
+test('a guest changes the home country', async () => {
+  await launchApp(server, { link: '/me' });
+  await pressControl(/Home country/);
+  await pressControl('Japan', 'radio');
+  expect(await screen.findByRole('button', { name: /Home country/ })).toHaveTextContent(/Japan/);
+});
+
 test('an edited name is saved to the account', async () => {
   const user = await server.createUser();
   await launchApp(server, { user, link: '/me/profile' });

@@ -1,12 +1,8 @@
-import { groupDigits } from '@majung/common/rules/money.js';
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useActivityCounts } from '../../services/activityCountService.js';
-import { sizes } from '../../theme/index.js';
-import AppText from '../ui/AppText.js';
 import Row from '../ui/Row.js';
-import Touchable from '../ui/Touchable.js';
+import Statistic from '../ui/Statistic.js';
 
 const DESTINATION_BY_KIND = {
   posts: { route: 'MyPosts' },
@@ -22,23 +18,13 @@ export default function ActivityCounts({ accountId }) {
   return (
     <Row gap="none">
       {Object.entries(DESTINATION_BY_KIND).map(([kind, { route, params }]) => (
-        <Touchable
+        <Statistic
           key={kind}
+          count={counts[kind]}
+          label={t(`me.counts.${kind}`)}
           onPress={() => navigation.navigate(route, params)}
-          style={styles.count}
-        >
-          <AppText variant="heading" isNumeric>
-            {counts[kind] === undefined ? '–' : groupDigits(counts[kind])}
-          </AppText>
-          <AppText variant="caption" color="textSecondary" numberOfLines={1}>
-            {t(`me.counts.${kind}`)}
-          </AppText>
-        </Touchable>
+        />
       ))}
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  count: { flex: 1, minHeight: sizes.touchTarget, alignItems: 'center' },
-});

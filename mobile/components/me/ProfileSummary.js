@@ -14,9 +14,9 @@ import Row from '../ui/Row.js';
 function CountryLabel({ countryCode }) {
   const { language } = useLocale();
   return (
-    <Row gap="xs">
+    <Row gap="xs" style={styles.country}>
       <Flag countryCode={countryCode} size={16} />
-      <AppText variant="caption" color="textSecondary" style={styles.countryName}>
+      <AppText variant="caption" color="textSecondary" numberOfLines={1} style={styles.countryName}>
         {getCountryName(countryCode, language)}
       </AppText>
     </Row>
@@ -51,5 +51,6 @@ export default function ProfileSummary({ account }) {
 }
 
 const styles = StyleSheet.create({
+  country: { maxWidth: '100%' },
   countryName: { flexShrink: 1 },
 });

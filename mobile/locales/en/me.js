@@ -7,6 +7,7 @@ export default {
     counts: { posts: 'Posts', listings: 'Listings', orders: 'Orders', phrases: 'Phrases' },
     reservations: 'Reservations',
     saved: 'Saved',
+    savedPhrases: 'Saved phrases',
     notifications: 'Notifications',
     newBusiness: {
       title: 'Own a business?',

@@ -4,9 +4,10 @@ export default {
     guestMessage: '로그인하면 글쓰기, 채팅, 주문을 할 수 있어요.',
     wifiOnly: 'Wi-Fi에서만 업로드',
     languages: '언어 설정',
-    counts: { posts: '게시물', listings: '내 글', orders: '주문', phrases: '표현' },
+    counts: { posts: '게시물', listings: '커뮤니티', orders: '주문', phrases: '표현' },
     reservations: '예약 내역',
     saved: '저장함',
+    savedPhrases: '저장한 표현',
     notifications: '알림 설정',
     newBusiness: {
       title: '가게를 운영하시나요?',

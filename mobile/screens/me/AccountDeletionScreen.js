@@ -1,6 +1,7 @@
 import accountDeletion from '@majung/common/content/legal/accountDeletion.js';
 import { useState } from 'react';
 import LegalContent from '../../components/legal/LegalContent.js';
+import LegalContentSkeleton from '../../components/legal/LegalContentSkeleton.js';
 import RefundsDueCard from '../../components/legal/RefundsDueCard.js';
 import Button from '../../components/ui/Button.js';
 import EmptyState from '../../components/ui/EmptyState.js';
@@ -57,7 +58,7 @@ export default function AccountDeletionScreen({ navigation }) {
   return (
     <Screen title={t('accountDeletion.title')} footer={footer}>
       <SignInGate reason={t('accountDeletion.guestReason')} illustration="key">
-        <QueryState query={refundsQuery} showsCacheAge={false}>
+        <QueryState query={refundsQuery} skeleton={<LegalContentSkeleton />} showsCacheAge={false}>
           {({ items: refunds }) => (
             <ScreenScrollView onRefresh={refundsQuery.refetch}>
               <LegalContent content={accountDeletion}>

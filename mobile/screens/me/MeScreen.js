@@ -2,6 +2,7 @@ import TabScreen from '../../components/app/TabScreen.js';
 import ActivityCounts from '../../components/me/ActivityCounts.js';
 import ActivityRows from '../../components/me/ActivityRows.js';
 import GuestCard from '../../components/me/GuestCard.js';
+import GuestRows from '../../components/me/GuestRows.js';
 import ProfileSummary from '../../components/me/ProfileSummary.js';
 import RoleRows from '../../components/me/RoleRows.js';
 import Card from '../../components/ui/Card.js';
@@ -16,7 +17,7 @@ import { useSettings } from '../../state/settingsStore.js';
 import { useAccount } from '../../state/storeHooks.js';
 
 export default function MeScreen({ navigation }) {
-  const { t } = useLocale();
+  const { t, language } = useLocale();
   const account = useAccount();
   const { wifiOnlyUpload } = useSettings();
   const updateSettings = useSettingsUpdate();
@@ -34,7 +35,10 @@ export default function MeScreen({ navigation }) {
             <ActivityRows />
           </>
         ) : (
-          <GuestCard />
+          <>
+            <GuestCard />
+            <GuestRows />
+          </>
         )}
         <RoleRows />
         <RowGroup>
@@ -54,6 +58,7 @@ export default function MeScreen({ navigation }) {
           <ListRow
             icon="globe-outline"
             title={t('me.languages')}
+            value={t(`languageNames.${language}`)}
             onPress={() => navigation.navigate('LanguageSettings')}
           />
           <ListRow
