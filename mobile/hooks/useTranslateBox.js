@@ -70,6 +70,7 @@ export function useTranslateBox() {
     // A phrasebook result follows a later change of the speaker setting.
     phrase: result && (getPhrase(result.id, { ...result, speaker }) ?? result),
     submitText: () => submitText(),
+    translateText: (newText) => submitText({ text: newText }),
     changePair,
     changeText,
 

@@ -75,8 +75,7 @@ export function useNearbyPhrasesRefresh() {
   return () => queryClient.invalidateQueries({ queryKey: NEARBY_PHRASES_KEY });
 }
 
-/** Without `position`, lists the phrases that are most used anywhere. */
-export function useNearbyPhrases({ position, sort, enabled }) {
+function useUsedPhrases({ position, sort, enabled }) {
   const query = {
     ...usePhraseOptions(),
     ...(position && roundToArea(position)),
@@ -89,4 +88,17 @@ export function useNearbyPhrases({ position, sort, enabled }) {
     query,
     enabled,
   });
+}
+
+/**
+ * Returns `{ query, isNearby }`. Without `position`, or when nothing is popular around it, `query`
+ * lists the phrases that are most used anywhere.
+ */
+export function useNearbyPhrases({ position, sort, enabled }) {
+  const nearbyQuery = useUsedPhrases({ position, sort, enabled });
+  const needsFallback = Boolean(position) && sort === 'popular' && nearbyQuery.data?.length === 0;
+  const fallbackQuery = useUsedPhrases({ sort: 'popular', enabled: needsFallback });
+  return needsFallback
+    ? { query: fallbackQuery, isNearby: false }
+    : { query: nearbyQuery, isNearby: Boolean(position) };
 }

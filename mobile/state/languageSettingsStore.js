@@ -1,9 +1,9 @@
+import { getCountryLanguage } from '@majung/common/rules/language/countryLanguage.js';
+import { LOCAL_LANGUAGES } from '@majung/common/rules/language/languages.js';
 import { useMemo } from 'react';
 import { useLocale } from '../hooks/useLocale.js';
 import { useSettings } from './settingsStore.js';
 import { useStoreApi, useStoreState } from './storeHooks.js';
-
-const LANGUAGE_BY_COUNTRY = { TH: 'th', LA: 'lo', VN: 'vi' };
 
 const languageSettingsStore = {
   name: 'languageSettings',
@@ -25,13 +25,18 @@ export function useLanguageSettingsUpdate() {
   return useStoreApi(languageSettingsStore).setState;
 }
 
+function getDefaultStudyLanguage(countryCode) {
+  const language = getCountryLanguage(countryCode);
+  return LOCAL_LANGUAGES.includes(language) ? language : LOCAL_LANGUAGES[0];
+}
+
 /** Returns the local language that the user is learning, and its setter. */
 export function useStudyLanguage() {
   const { currentCountry } = useSettings();
   const { chosenLanguageByCountry } = useLanguageSettings();
   const updateSettings = useLanguageSettingsUpdate();
   return [
-    chosenLanguageByCountry[currentCountry] ?? LANGUAGE_BY_COUNTRY[currentCountry] ?? 'th',
+    chosenLanguageByCountry[currentCountry] ?? getDefaultStudyLanguage(currentCountry),
     (language) => updateSettings({ chosenLanguageByCountry: { [currentCountry]: language } }),
   ];
 }

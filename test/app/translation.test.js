@@ -140,6 +140,21 @@ test('an unknown sentence gets suggestions and no translation', async () => {
   expect(screen.queryByRole('button', { name: 'Save phrase' })).toBeNull();
 });
 
+test('Retry sends an unknown sentence again', async () => {
+  jest.spyOn(server.context.adapters.translator, 'translateText').mockResolvedValueOnce(null);
+  await openLanguageTab();
+  await translateText('It’s very hot today.');
+  await pressControl('Retry');
+  expect(await screen.findByText('วันนี้ร้อนมาก')).toBeVisible();
+});
+
+test('a phrasebook search without results continues in the translator', async () => {
+  await openLanguageTab({ link: '/language?section=phrases' });
+  await enterText('Search phrases and words', 'Can I sit here?');
+  await pressControl('Try the translator');
+  expect(await screen.findByText('นั่งตรงนี้ได้ไหม')).toBeVisible();
+});
+
 test('with location denied, a used phrase is listed by popularity', async () => {
   await openLanguageTab({
     user: await server.createUser({ currentCountry: 'LA' }),
@@ -149,6 +164,18 @@ test('with location denied, a used phrase is listed by popularity', async () => 
   await pressControl('Closest');
   expect(await screen.findByText('1 use')).toBeVisible();
   expect(screen.getByText(/Location is off/)).toBeVisible();
+});
+
+test('where no phrase has been used nearby, the most used anywhere are listed', async () => {
+  const distantUser = await server.createUser();
+  await distantUser
+    .post('/translate')
+    .send({ text: 'Goodbye', sourceLang: 'en', targetLang: 'vi', lat: 16.07, lng: 108.22 });
+  await openLanguageTab({
+    user: await server.createUser({ currentCountry: 'VN' }),
+    conditions: { position: { lat: 37.57, lng: 126.98 } },
+  });
+  expect(await screen.findByText('Goodbye.')).toBeVisible();
 });
 
 test("signing in merges a guest's saved translation with the account's phrases", async () => {

@@ -4,7 +4,7 @@ import ConfirmationSheet from '../../modals/ConfirmationSheet.js';
 import { usePhraseBookmark } from '../../services/studyService.js';
 import IconButton from '../ui/IconButton.js';
 
-export default function BookmarkButton({ phrase }) {
+export default function BookmarkButton({ phrase, style }) {
   const { t } = useLocale();
   const { isSaved, savePhrase, removePhrase } = usePhraseBookmark(phrase);
   const confirmationSheet = useDisclosure();
@@ -15,6 +15,7 @@ export default function BookmarkButton({ phrase }) {
         background="surface"
         label={t(isSaved ? 'phrase.unsave' : 'phrase.save')}
         onPress={isSaved ? confirmationSheet.open : savePhrase}
+        style={style}
       />
       {confirmationSheet.isOpen && (
         <ConfirmationSheet

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { useLocale } from '../../hooks/useLocale.js';
 import { usePosition } from '../../hooks/usePosition.js';
 import { useNearbyPhrases } from '../../services/translationService.js';
@@ -9,12 +8,11 @@ import CacheAgeBanner from '../ui/CacheAgeBanner.js';
 import Card from '../ui/Card.js';
 import ChipGroup from '../ui/ChipGroup.js';
 import EmptyState from '../ui/EmptyState.js';
-import ListSkeleton from '../ui/ListSkeleton.js';
-import Notice from '../ui/Notice.js';
-import PermissionNotice from '../ui/PermissionNotice.js';
+import LocationNotice from '../ui/LocationNotice.js';
 import QueryState from '../ui/QueryState.js';
 import SectionHeader from '../ui/SectionHeader.js';
 import PhraseGroup from './PhraseGroup.js';
+import PhraseGroupSkeleton from './PhraseGroupSkeleton.js';
 
 const SORTS = ['popular', 'distance'];
 
@@ -24,7 +22,7 @@ export default function NearbyPhrases() {
   const { position, status, requestPosition } = usePosition();
   const [chosenSort, setChosenSort] = useState('popular');
   const sort = position ? chosenSort : 'popular';
-  const query = useNearbyPhrases({ position, sort, enabled: status !== 'loading' });
+  const { query, isNearby } = useNearbyPhrases({ position, sort, enabled: status !== 'loading' });
   const sortOptions = SORTS.map((value) => ({ value, label: t(`nearbyPhrases.${value}`) }));
 
   function handleSortChange(newSort) {
@@ -62,24 +60,25 @@ export default function NearbyPhrases() {
     <>
       <SectionHeader
         title={t(
-          position || status === 'loading'
+          isNearby || status === 'loading'
             ? 'nearbyPhrases.title'
             : 'nearbyPhrases.titleWithoutPosition',
         )}
         trailing={<ChipGroup options={sortOptions} value={sort} onChange={handleSortChange} />}
       />
-      {status === 'denied' && <PermissionNotice message={t('nearbyPhrases.locationDenied')} />}
-      {status === 'unavailable' && <Notice message={t('nearbyPhrases.locationUnavailable')} />}
+      {/* Until the permission has been requested, the Closest chip requests it. */}
+      {status !== 'undetermined' && (
+        <LocationNotice
+          permissionMessage={t('nearbyPhrases.locationDenied')}
+          unavailableMessage={t('nearbyPhrases.locationUnavailable')}
+        />
+      )}
       <CacheAgeBanner query={query} />
       <QueryState
         query={query}
         isCompact
         errorTitle={t('nearbyPhrases.errorTitle')}
-        skeleton={
-          <Card style={styles.skeleton}>
-            <ListSkeleton rowCount={4} thumbnailSize={0} />
-          </Card>
-        }
+        skeleton={<PhraseGroupSkeleton />}
       >
         {renderPhrases}
       </QueryState>
@@ -95,7 +94,3 @@ export default function NearbyPhrases() {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  skeleton: { padding: 0 },
-});

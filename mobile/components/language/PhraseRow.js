@@ -21,7 +21,7 @@ export default function PhraseRow({ phrase, note }) {
         <AppText variant="bodyStrong" numberOfLines={2}>
           {phrase.sourceText}
         </AppText>
-        <Row wraps style={styles.translation}>
+        <Row wraps gap="none" style={styles.translation}>
           <AppText variant="caption" color="textSecondary" numberOfLines={2}>
             {phrase.translatedText}
           </AppText>
@@ -44,5 +44,5 @@ export default function PhraseRow({ phrase, note }) {
 
 const styles = StyleSheet.create({
   texts: { flex: 1, gap: spacing.xxs, paddingVertical: spacing.md },
-  translation: { rowGap: spacing.none },
+  translation: { columnGap: spacing.sm },
 });

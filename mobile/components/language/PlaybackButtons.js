@@ -30,6 +30,7 @@ export default function PlaybackButtons({ phrase, playsOnMount, isLarge }) {
 }
 
 const styles = StyleSheet.create({
-  smallRow: { flexGrow: 1 },
+  // Takes nearly all of a line's free width from any growing sibling.
+  smallRow: { flexGrow: 100 },
   smallButton: { flexGrow: 1, paddingHorizontal: spacing.card },
 });

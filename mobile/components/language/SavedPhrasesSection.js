@@ -14,6 +14,7 @@ import EmptyState from '../ui/EmptyState.js';
 import QueryState from '../ui/QueryState.js';
 import GuestSyncNotice from './GuestSyncNotice.js';
 import PhraseGroup from './PhraseGroup.js';
+import PhraseGroupSkeleton from './PhraseGroupSkeleton.js';
 
 export default function SavedPhrasesSection() {
   const { t } = useLocale();
@@ -41,7 +42,11 @@ export default function SavedPhrasesSection() {
     if (!recordQuery.isEnabled) return emptyState;
     // The account may have phrases that this phone has yet to download.
     return (
-      <QueryState query={recordQuery} errorTitle={t('nearbyPhrases.errorTitle')}>
+      <QueryState
+        query={recordQuery}
+        errorTitle={t('nearbyPhrases.errorTitle')}
+        skeleton={<PhraseGroupSkeleton style={styles.skeleton} />}
+      >
         {() => emptyState}
       </QueryState>
     );
@@ -72,6 +77,7 @@ export default function SavedPhrasesSection() {
 
 const styles = StyleSheet.create({
   content: { padding: spacing.lg },
+  skeleton: { margin: spacing.lg },
   header: { marginBottom: spacing.md },
   card: { marginBottom: spacing.sm },
 });

@@ -1,5 +1,4 @@
 import { StyleSheet } from 'react-native';
-import { useTranslateBox } from '../../hooks/useTranslateBox.js';
 import { useNearbyPhrasesRefresh } from '../../services/translationService.js';
 import Card from '../ui/Card.js';
 import Divider from '../ui/Divider.js';
@@ -7,13 +6,15 @@ import ScreenScrollView from '../ui/ScreenScrollView.js';
 import LanguagePairBar from './LanguagePairBar.js';
 import NearbyPhrases from './NearbyPhrases.js';
 import PhraseNotes from './PhraseNotes.js';
+import SuggestedPhrases from './SuggestedPhrases.js';
 import TranslationFailure from './TranslationFailure.js';
 import TranslationInput from './TranslationInput.js';
 import TranslationPanel from './TranslationPanel.js';
 
-export default function TranslateSection() {
+/** `translateBox` is a result of `useTranslateBox`. */
+export default function TranslateSection({ translateBox }) {
   const { text, pair, phrase, translation, changeText, changePair, swapLanguages, submitText } =
-    useTranslateBox();
+    translateBox;
   return (
     <ScreenScrollView onRefresh={useNearbyPhrasesRefresh()}>
       <Card gap="none" style={styles.card}>
@@ -27,15 +28,10 @@ export default function TranslateSection() {
           isPending={translation.isPending}
         />
         {phrase && <TranslationPanel key={translation.submittedAt} phrase={phrase} />}
+        {translation.error && <TranslationFailure error={translation.error} onRetry={submitText} />}
       </Card>
       {phrase && <PhraseNotes phrase={phrase} />}
-      {translation.error && (
-        <TranslationFailure
-          request={translation.variables}
-          error={translation.error}
-          onRetry={submitText}
-        />
-      )}
+      {translation.error && <SuggestedPhrases request={translation.variables} />}
       <NearbyPhrases />
     </ScreenScrollView>
   );

@@ -10,6 +10,7 @@ import Row from '../ui/Row.js';
 
 export default function TranslationInput({ text, onChangeText, onSubmit, showsSubmit, isPending }) {
   const { t } = useLocale();
+  const isTooLong = text.length > MAX_TRANSLATION_LENGTH;
   return (
     <>
       <Row gap="none" align="flex-start">
@@ -23,7 +24,7 @@ export default function TranslationInput({ text, onChangeText, onSubmit, showsSu
           onChangeText={onChangeText}
           enterKeyHint="go"
           submitBehavior="blurAndSubmit"
-          onSubmitEditing={onSubmit}
+          onSubmitEditing={isTooLong ? undefined : onSubmit}
           style={styles.input}
         />
         {text !== '' && (
@@ -39,18 +40,14 @@ export default function TranslationInput({ text, onChangeText, onSubmit, showsSu
       </Row>
       {showsSubmit && (
         <Row justify="space-between" style={styles.footer}>
-          <AppText
-            variant="caption"
-            isNumeric
-            color={text.length > MAX_TRANSLATION_LENGTH ? 'danger' : 'textSecondary'}
-          >
+          <AppText variant="caption" isNumeric color={isTooLong ? 'danger' : 'textSecondary'}>
             {`${text.length} / ${MAX_TRANSLATION_LENGTH}`}
           </AppText>
           <Button
             isSmall
             icon="language"
             label={t('translator.submit')}
-            disabled={text.trim() === ''}
+            disabled={text.trim() === '' || isTooLong}
             isLoading={isPending}
             onPress={onSubmit}
           />

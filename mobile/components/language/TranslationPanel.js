@@ -3,19 +3,19 @@ import { StyleSheet } from 'react-native';
 import { useExternalActions } from '../../hooks/useExternalActions.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useLanguageSettings } from '../../state/languageSettingsStore.js';
-import { colors, radii, spacing } from '../../theme/index.js';
+import { spacing } from '../../theme/index.js';
 import AppText from '../ui/AppText.js';
-import Column from '../ui/Column.js';
 import IconButton from '../ui/IconButton.js';
 import Row from '../ui/Row.js';
 import Tag from '../ui/Tag.js';
 import BookmarkButton from './BookmarkButton.js';
 import PlaybackButtons from './PlaybackButtons.js';
 import Pronunciation from './Pronunciation.js';
+import ResultPanel from './ResultPanel.js';
 
 const MAX_HEADLINE_LENGTH = 60;
 
-/** The tinted lower half of a card: a translation, how to say it, and its actions. */
+/** A translation, how to say it, and its actions. */
 export default function TranslationPanel({ phrase }) {
   const { t } = useLocale();
   const navigation = useNavigation();
@@ -25,7 +25,7 @@ export default function TranslationPanel({ phrase }) {
   const { translatedText } = phrase;
 
   return (
-    <Column gap="xs" style={styles.panel}>
+    <ResultPanel gap="xs">
       {phrase.translationSource === 'model' && (
         <Tag tone="strong" icon="sparkles" label={t('phrase.modelTag')} style={styles.tag} />
       )}
@@ -37,35 +37,33 @@ export default function TranslationPanel({ phrase }) {
         {translatedText}
       </AppText>
       <Pronunciation phrase={phrase} />
-      <Row wraps justify="flex-end" style={styles.actions}>
+      <Row wraps style={styles.actions}>
         <PlaybackButtons phrase={phrase} playsOnMount={isAutoPlayEnabled && isFocused} />
-        <Row gap="xs">
+        <Row gap="xs" style={styles.growing}>
           <IconButton
             icon="expand-outline"
             background="surface"
             label={t('phrase.show')}
             onPress={() => navigation.navigate('PhraseDisplay', { phrase })}
+            style={styles.growing}
           />
           <IconButton
             icon="copy-outline"
             background="surface"
             label={t('common.copy')}
             onPress={() => copyText(translatedText)}
+            style={styles.growing}
           />
-          <BookmarkButton phrase={phrase} />
+          <BookmarkButton phrase={phrase} style={styles.growing} />
         </Row>
       </Row>
-    </Column>
+    </ResultPanel>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: {
-    padding: spacing.lg,
-    borderBottomLeftRadius: radii.card,
-    borderBottomRightRadius: radii.card,
-    backgroundColor: colors.primaryTint,
-  },
   tag: { alignSelf: 'flex-start' },
   actions: { marginTop: spacing.sm },
+  // On a narrow screen the icon buttons wrap, and then fill their own line.
+  growing: { flexGrow: 1 },
 });

@@ -1,14 +1,13 @@
 import { listDuePhrases } from '@majung/common/rules/language/study.js';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useNow } from '../../hooks/useNow.js';
 import { usePhraseOptions } from '../../state/languageSettingsStore.js';
 import { useStoreState } from '../../state/storeHooks.js';
 import { studyStore } from '../../state/studyStore.js';
+import { ARTWORK_BY_QUIZ_MODE } from '../../utils/quizModeArtwork.js';
 import GuestSyncNotice from '../language/GuestSyncNotice.js';
 import StudyLanguageChips from '../language/StudyLanguageChips.js';
-import AppText from '../ui/AppText.js';
 import Button from '../ui/Button.js';
 import GridCard from '../ui/GridCard.js';
 import Illustration from '../ui/Illustration.js';
@@ -16,56 +15,10 @@ import ListRow from '../ui/ListRow.js';
 import Row from '../ui/Row.js';
 import RowGroup from '../ui/RowGroup.js';
 import ScreenScrollView from '../ui/ScreenScrollView.js';
-import SectionHeader from '../ui/SectionHeader.js';
+import QuizHistory from './QuizHistory.js';
 import StreakCard from './StreakCard.js';
 
-const ARTWORK_BY_MODE = {
-  meaning: { illustration: 'thinking-face', gradient: 'sky' },
-  listening: { illustration: 'headphone', gradient: 'peach' },
-  matching: { illustration: 'puzzle-piece', gradient: 'lavender' },
-  building: { illustration: 'memo', gradient: 'mint' },
-};
-const REVIEW_ILLUSTRATION = 'books';
-const HISTORY_PAGE_SIZE = 10;
-
-function QuizHistory({ results }) {
-  const { t, formatAge } = useLocale();
-  const now = useNow();
-  const [rowCount, setRowCount] = useState(HISTORY_PAGE_SIZE);
-  return (
-    <>
-      <SectionHeader title={t('practice.history')} />
-      <RowGroup>
-        {results.slice(0, rowCount).map(({ clientId, mode, score, total, at }) => (
-          <ListRow
-            key={clientId}
-            leading={
-              <Illustration
-                name={ARTWORK_BY_MODE[mode]?.illustration ?? REVIEW_ILLUSTRATION}
-                size={28}
-              />
-            }
-            title={t(`practice.modes.${mode}.title`)}
-            subtitle={formatAge(at, now)}
-            trailing={
-              <AppText variant="subheading" color="primaryText" isNumeric>
-                {t('quiz.score', { score, total })}
-              </AppText>
-            }
-          />
-        ))}
-      </RowGroup>
-      {results.length > rowCount && (
-        <Button
-          variant="text"
-          isSmall
-          label={t('nearbyPhrases.showMore')}
-          onPress={() => setRowCount(rowCount + HISTORY_PAGE_SIZE)}
-        />
-      )}
-    </>
-  );
-}
+const GAME_MODES = ['meaning', 'listening', 'matching', 'building'];
 
 export default function PracticeSection() {
   const { t } = useLocale();
@@ -82,7 +35,7 @@ export default function PracticeSection() {
       <StudyLanguageChips />
       <RowGroup>
         <ListRow
-          leading={<Illustration name={REVIEW_ILLUSTRATION} size={44} />}
+          leading={<Illustration name={ARTWORK_BY_QUIZ_MODE.review.illustration} size={44} />}
           title={t('practice.modes.review.title')}
           subtitle={t('practice.dueCount', { count: dueCount })}
           trailing={
@@ -97,10 +50,10 @@ export default function PracticeSection() {
         />
       </RowGroup>
       <Row wraps gap="md" align="stretch">
-        {Object.entries(ARTWORK_BY_MODE).map(([mode, artwork]) => (
+        {GAME_MODES.map((mode) => (
           <GridCard
             key={mode}
-            {...artwork}
+            {...ARTWORK_BY_QUIZ_MODE[mode]}
             title={t(`practice.modes.${mode}.title`)}
             subtitle={t(`practice.modes.${mode}.description`)}
             onPress={() => startQuiz(mode)}

@@ -1,9 +1,14 @@
 import { useState } from 'react';
-import Animated, { FadeInDown } from 'react-native-reanimated';
+import { StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { useLocale } from '../../hooks/useLocale.js';
+import { colors, radii, spacing } from '../../theme/index.js';
+import Explanation from '../language/Explanation.js';
 import FullScreenFooter from '../language/FullScreenFooter.js';
 import AppText from '../ui/AppText.js';
 import Button from '../ui/Button.js';
+import Column from '../ui/Column.js';
+import Illustration from '../ui/Illustration.js';
 import Row from '../ui/Row.js';
 import ScreenScrollView from '../ui/ScreenScrollView.js';
 import MeaningPrompt from './MeaningPrompt.js';
@@ -13,20 +18,27 @@ import SpokenPrompt from './SpokenPrompt.js';
 export default function RecallQuestion({ heading, question: { phrase }, onComplete }) {
   const { t } = useLocale();
   const [isRevealed, setIsRevealed] = useState(false);
+  const [example] = phrase.examples;
   return (
     <>
       <ScreenScrollView>
         {heading}
-        <MeaningPrompt phrase={phrase} isLarge />
-        {isRevealed ? (
-          <Animated.View entering={FadeInDown}>
-            <SpokenPrompt phrase={phrase} />
-          </Animated.View>
-        ) : (
-          <AppText color="textSecondary" align="center">
-            {t('quiz.recallHint')}
-          </AppText>
-        )}
+        <View style={styles.card}>
+          <MeaningPrompt phrase={phrase} isLarge />
+          {isRevealed ? (
+            <Animated.View entering={FadeIn} style={styles.answer}>
+              <SpokenPrompt phrase={phrase} />
+              {example && <Explanation example={example} />}
+            </Animated.View>
+          ) : (
+            <Column align="center" style={styles.answer}>
+              <Illustration name="thinking-face" />
+              <AppText color="textSecondary" align="center">
+                {t('quiz.recallHint')}
+              </AppText>
+            </Column>
+          )}
+        </View>
       </ScreenScrollView>
       <FullScreenFooter>
         {isRevealed ? (
@@ -50,3 +62,15 @@ export default function RecallQuestion({ heading, question: { phrase }, onComple
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  card: {
+    flexGrow: 1,
+    padding: spacing.xs,
+    borderWidth: 2,
+    borderBottomWidth: 4,
+    borderColor: colors.border,
+    borderRadius: radii.sheet + spacing.xs,
+  },
+  answer: { flexGrow: 1, justifyContent: 'center', padding: spacing.md },
+});

@@ -23,45 +23,57 @@ export default function SpokenPrompt({ phrase, hidesText }) {
   const [isTextRequested, setIsTextRequested] = useState(false);
   const isSilent = status === 'unavailable';
 
+  const playButton = (
+    <Touchable
+      aria-label={t('phrase.play')}
+      onPress={playPhrase}
+      style={[styles.button, styles.playButton]}
+    >
+      <Icon
+        name={status === 'playing' ? 'volume-high' : 'volume-medium'}
+        size={32}
+        color="onPrimary"
+      />
+    </Touchable>
+  );
+
+  if (hidesText && !isTextRequested && !isSilent) {
+    return (
+      <Column gap="xs" align="center" style={styles.audioPanel}>
+        <Row gap="lg">
+          {playButton}
+          <Touchable
+            aria-label={t('phrase.slow')}
+            onPress={() => playPhrase({ isSlow: true })}
+            style={styles.button}
+          >
+            <Illustration name="turtle" size={32} />
+            <AppText variant="captionStrong" color="primaryDark">
+              {t('phrase.slow')}
+            </AppText>
+          </Touchable>
+        </Row>
+        <Button
+          variant="text"
+          isSmall
+          icon="eye-outline"
+          label={t('quiz.showText')}
+          onPress={() => setIsTextRequested(true)}
+        />
+      </Column>
+    );
+  }
+
   return (
     <>
       <Row gap="md" style={styles.prompt}>
-        <Touchable
-          aria-label={t('phrase.play')}
-          onPress={playPhrase}
-          style={[styles.button, styles.playButton]}
-        >
-          <Icon
-            name={status === 'playing' ? 'volume-high' : 'volume-medium'}
-            size={32}
-            color="onPrimary"
-          />
-        </Touchable>
-        {hidesText && !isTextRequested && !isSilent ? (
-          <>
-            <Touchable
-              aria-label={t('phrase.slow')}
-              onPress={() => playPhrase({ isSlow: true })}
-              style={styles.button}
-            >
-              <Illustration name="turtle" />
-            </Touchable>
-            <Button
-              variant="text"
-              isSmall
-              flex={1}
-              label={t('quiz.showText')}
-              onPress={() => setIsTextRequested(true)}
-            />
-          </>
-        ) : (
-          <Column gap="xxs" flex={1}>
-            <AppText variant="title">{phrase.translatedText}</AppText>
-            <AppText variant="bodyStrong" color="primaryText">
-              {pronunciation}
-            </AppText>
-          </Column>
-        )}
+        {playButton}
+        <Column gap="xxs" flex={1}>
+          <AppText variant="title">{phrase.translatedText}</AppText>
+          <AppText variant="bodyStrong" color="primaryText">
+            {pronunciation}
+          </AppText>
+        </Column>
       </Row>
       {hidesText && isSilent && <Notice icon="volume-mute-outline" message={t('quiz.noAudio')} />}
     </>
@@ -70,6 +82,12 @@ export default function SpokenPrompt({ phrase, hidesText }) {
 
 const styles = StyleSheet.create({
   prompt: { marginVertical: spacing.md },
+  audioPanel: {
+    paddingTop: spacing.sheet,
+    paddingBottom: spacing.xs,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.primaryTint,
+  },
   button: {
     width: 72,
     height: 76,
@@ -78,7 +96,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: 4,
     borderColor: colors.border,
     borderRadius: radii.bubble,
-    backgroundColor: colors.primaryTint,
+    backgroundColor: colors.surface,
   },
   playButton: { borderColor: colors.primaryText, backgroundColor: colors.primary },
 });

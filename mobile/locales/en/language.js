@@ -39,6 +39,7 @@ export default {
     slow: 'Slow',
     show: 'Show full screen',
     showHint: 'Show this screen',
+    rotate: 'Flip',
     save: 'Save phrase',
     unsave: 'Remove from saved',
     unsaveTitle: 'Remove this phrase?',
@@ -54,8 +55,7 @@ export default {
   phrasebook: {
     browse: 'Browse phrases',
     search: 'Search phrases and words',
-    phraseCount_one: '1 phrase',
-    phraseCount_other: '{{count}} phrases',
+    translateQuery: 'Try the translator',
     kinds: { sentence: 'Sentences', word: 'Words' },
   },
   savedPhrases: {
@@ -74,6 +74,7 @@ export default {
     dueCount_other: '{{count}} phrases are waiting for you',
     startReview: 'Review',
     history: 'Recent scores',
+    olderScores: 'Show older scores',
     modes: {
       meaning: {
         title: 'Meaning quiz',

@@ -12,7 +12,7 @@ export default {
     suggestions: '비슷한 표현',
   },
   nearbyPhrases: {
-    title: '근처에서 쓴 표현',
+    title: '주변에서 쓴 표현',
     titleWithoutPosition: '많이 쓴 표현',
     popular: '인기순',
     distance: '거리순',
@@ -33,6 +33,7 @@ export default {
     slow: '느리게',
     show: '크게 보여 주기',
     showHint: '이 화면을 보여 주세요',
+    rotate: '뒤집기',
     save: '표현 저장',
     unsave: '저장 취소',
     unsaveTitle: '저장한 표현을 지울까요?',
@@ -48,7 +49,7 @@ export default {
   phrasebook: {
     browse: '회화집 둘러보기',
     search: '표현이나 단어 검색',
-    phraseCount: '표현 {{count}}개',
+    translateQuery: '번역해 보기',
     kinds: { sentence: '문장', word: '단어' },
   },
   savedPhrases: {
@@ -65,6 +66,7 @@ export default {
     dueCount_other: '표현 {{count}}개가 기다려요',
     startReview: '복습하기',
     history: '최근 점수',
+    olderScores: '지난 점수 더 보기',
     modes: {
       meaning: { title: '뜻 맞히기', description: '읽고 뜻을 골라요', prompt: '무슨 뜻일까요?' },
       listening: {
@@ -119,7 +121,8 @@ export default {
     autoPlay: '자동 재생',
     autoPlayHint: '표현이 나오면 바로 들려줘요.',
     phoneVoice: '휴대폰 음성 사용',
-    phoneVoiceHint: '휴대폰에 있는 언어는 더 자연스럽게 들려요. 라오어는 대부분 없어요.',
+    phoneVoiceHint:
+      '휴대폰이 지원하는 언어는 더 자연스럽게 들려요. 라오어는 대부분 지원하지 않아요.',
   },
   errors: {
     SAVED_PHRASE_LIMIT_REACHED:

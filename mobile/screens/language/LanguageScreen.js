@@ -6,12 +6,20 @@ import TranslateSection from '../../components/language/TranslateSection.js';
 import PracticeSection from '../../components/practice/PracticeSection.js';
 import UnderlineTabs from '../../components/ui/UnderlineTabs.js';
 import { useLocale } from '../../hooks/useLocale.js';
+import { useTranslateBox } from '../../hooks/useTranslateBox.js';
 
 const SECTIONS = ['translate', 'phrases', 'saved', 'practice'];
 
 export default function LanguageScreen({ navigation, route }) {
   const { t } = useLocale();
   const section = SECTIONS.find((name) => name === route.params?.section) ?? SECTIONS[0];
+  const translateBox = useTranslateBox();
+
+  function handleTranslate(text) {
+    navigation.setParams({ section: 'translate' });
+    translateBox.translateText(text);
+  }
+
   return (
     <TabScreen title={t('tabs.Language')}>
       <UnderlineTabs
@@ -19,11 +27,11 @@ export default function LanguageScreen({ navigation, route }) {
         value={section}
         onChange={(value) => navigation.setParams({ section: value })}
       />
-      {/* This section stays mounted, so that typed text survives a look at the others. */}
+      {/* This section stays mounted, so that a return to it does not play the result again. */}
       <View style={section === 'translate' ? styles.visibleSection : styles.hiddenSection}>
-        <TranslateSection />
+        <TranslateSection translateBox={translateBox} />
       </View>
-      {section === 'phrases' && <PhrasebookSection />}
+      {section === 'phrases' && <PhrasebookSection onTranslate={handleTranslate} />}
       {section === 'saved' && <SavedPhrasesSection />}
       {section === 'practice' && <PracticeSection />}
     </TabScreen>

@@ -1,3 +1,5 @@
+import { QUERY_STATES } from '../states.js';
+
 const LONG_TEXT =
   'Excuse me, does it include water and electricity? I’m looking for a room to rent. Please send someone to fix it. Thank you very much.';
 const STATION_QUESTIONS = { ko: '역이 어디예요?', en: 'Where is the station?' };
@@ -44,7 +46,7 @@ export default {
   name: 'language',
   seeds: ['phrases'],
   scenarios: [
-    defineTranslation('translate'),
+    defineSection('translate', 'translate', { otherStates: QUERY_STATES }),
     defineTranslation('translate-result', (app) =>
       translateText(app, STATION_QUESTIONS[app.language]),
     ),
@@ -64,10 +66,10 @@ export default {
       await app.waitForText(app.t('translator.suggestions'));
     }),
     defineTranslation('nearby-closest', (app) => app.pressControl(app.t('nearbyPhrases.distance'))),
-    defineSection('nearby-denied', 'translate', { conditions: { locationPermission: 'denied' } }),
-    ...['loading', 'error', 'offline'].map((state) =>
-      defineSection(`nearby-${state}`, 'translate', { state }),
-    ),
+    defineSection('nearby-denied', 'translate', {
+      state: 'denied',
+      conditions: { locationPermission: 'denied' },
+    }),
     defineSection('phrasebook', 'phrases'),
     defineSection('phrasebook-search', 'phrases', {
       prepareScreen: (app) => app.enterText(app.t('phrasebook.search'), 'spicy'),
@@ -87,9 +89,8 @@ export default {
       route: 'PhraseDisplay',
       user: 'resident',
     }),
-    defineSection('saved', 'saved'),
+    defineSection('saved', 'saved', { otherStates: ['loading', 'error'] }),
     defineSection('saved-empty', 'saved', { user: undefined }),
-    defineSection('saved-error', 'saved', { state: 'error' }),
     defineSection('practice', 'practice', {
       prepareScreen: (app) => app.waitForText(app.t('practice.history')),
     }),
@@ -106,7 +107,8 @@ export default {
     defineQuiz('quiz-building', 'building', async (app) => {
       for (const index of [0, 2]) await findWordTiles(app).nth(index).click();
     }),
-    defineQuiz('quiz-review', 'review', (app) => app.pressControl(app.t('quiz.showAnswer'))),
+    defineQuiz('quiz-review', 'review'),
+    defineQuiz('quiz-review-answer', 'review', (app) => app.pressControl(app.t('quiz.showAnswer'))),
     defineQuiz(
       'quiz-score',
       'meaning',
