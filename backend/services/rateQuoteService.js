@@ -29,7 +29,8 @@ async function loadSnapshot(database, revision) {
 /** A pair without data is left out. */
 export async function findRateQuotes(database, { pairs, historyDays }) {
   const revision = await findRateRevision(database);
-  if (cachedSnapshot?.revision !== revision)
+  if (cachedSnapshot?.revision !== revision) {
     cachedSnapshot = await loadSnapshot(database, revision);
+  }
   return pairs.map((pair) => cachedSnapshot.getQuote(pair, historyDays)).filter(Boolean);
 }

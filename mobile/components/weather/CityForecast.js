@@ -1,30 +1,16 @@
-import { FORECAST_DAY_COUNT } from '@majung/common/rules/forecast.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useForecast } from '../../services/weatherService.js';
 import AppText from '../ui/AppText.js';
 import CacheAgeBanner from '../ui/CacheAgeBanner.js';
-import Column from '../ui/Column.js';
 import EmptyState from '../ui/EmptyState.js';
-import ListSkeleton from '../ui/ListSkeleton.js';
 import QueryState from '../ui/QueryState.js';
 import Row from '../ui/Row.js';
 import RowGroup from '../ui/RowGroup.js';
 import ScreenScrollView from '../ui/ScreenScrollView.js';
-import Skeleton from '../ui/Skeleton.js';
 import ForecastRow from './ForecastRow.js';
+import ForecastSkeleton from './ForecastSkeleton.js';
 import ForecastSummaryCard from './ForecastSummaryCard.js';
 import WeatherCredit from './WeatherCredit.js';
-
-function ForecastSkeleton() {
-  return (
-    <Column gap="md">
-      <Skeleton height={138} radius="card" />
-      <RowGroup>
-        <ListSkeleton rowCount={FORECAST_DAY_COUNT} thumbnailSize={32} thumbnailRadius="pill" />
-      </RowGroup>
-    </Column>
-  );
-}
 
 function ForecastDays({ city, days, today }) {
   const { t, language, formatDate, formatInstant } = useLocale();

@@ -1,8 +1,8 @@
 import { getTemperatureSpan, hasTemperatures } from '@majung/common/rules/forecast.js';
 import { LinearGradient } from 'expo-linear-gradient';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../../hooks/useLocale.js';
-import { colors, gradients, MAX_FONT_SCALE, radii, spacing } from '../../theme/index.js';
+import { colors, gradients, radii } from '../../theme/index.js';
 import {
   describeForecastDay,
   formatTemperature,
@@ -12,8 +12,6 @@ import AppText from '../ui/AppText.js';
 import Illustration from '../ui/Illustration.js';
 import Row from '../ui/Row.js';
 import PrecipitationLabel from './PrecipitationLabel.js';
-
-const COLUMN_WIDTHS = { weekday: 44, precipitation: 48, temperature: 34 };
 
 function TemperatureBar({ span: { start, end } }) {
   return (
@@ -33,45 +31,44 @@ function TemperatureBar({ span: { start, end } }) {
 /** One of `days`, whose temperatures set the scale of the bar. */
 export default function ForecastRow({ day, days, isToday }) {
   const { t, formatDate } = useLocale();
-  // The columns have fixed widths, so that the bars line up, and these grow with the text.
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
-  const getColumnStyle = (column) => ({ minWidth: COLUMN_WIDTHS[column] * fontScale });
   return (
     <Row
       accessible
       aria-label={describeForecastDay(t, formatDate(day.date, 'weekdayMonthDay'), day)}
-      gap="none"
       style={styles.row}
     >
-      <View style={getColumnStyle('weekday')}>
+      <View style={styles.weekday}>
         <AppText variant="bodyStrong">
           {isToday ? t('weather.today') : formatDate(day.date, 'weekday')}
         </AppText>
-        <AppText variant="label" weight="regular" color="textSecondary">
+        <AppText variant="caption" color="textSecondary">
           {formatDate(day.date, 'forecastDay')}
         </AppText>
       </View>
-      <View style={styles.illustration}>
+      <View style={styles.conditions}>
         <Illustration name={getWeatherAppearance(day.weatherCode).illustration} size={30} />
+        <PrecipitationLabel precipPct={day.precipPct} />
       </View>
-      <PrecipitationLabel precipPct={day.precipPct} style={getColumnStyle('precipitation')} />
-      <AppText color="textSecondary" align="right" style={getColumnStyle('temperature')}>
+      <AppText color="textSecondary" align="right" isNumeric style={styles.temperature}>
         {formatTemperature(day.minC)}
       </AppText>
       <View style={styles.barColumn}>
         {hasTemperatures(day) && <TemperatureBar span={getTemperatureSpan(day, days)} />}
       </View>
-      <AppText weight="bold" align="right" style={getColumnStyle('temperature')}>
+      <AppText weight="bold" align="center" isNumeric style={styles.temperature}>
         {formatTemperature(day.maxC)}
       </AppText>
     </Row>
   );
 }
 
+// The minimum widths line up the bars of all rows, and leave room for enlarged text.
 const styles = StyleSheet.create({
-  row: { paddingVertical: 10 },
-  illustration: { width: 50, minWidth: 30, flexShrink: 1, alignItems: 'center' },
+  row: { paddingVertical: 6 },
+  weekday: { minWidth: '20%' },
+  conditions: { minWidth: '18%', alignItems: 'center' },
+  temperature: { minWidth: '11%' },
   barColumn: { flex: 1, overflow: 'hidden' },
-  track: { marginLeft: spacing.sm, borderRadius: radii.pill, backgroundColor: colors.divider },
+  track: { borderRadius: radii.pill, backgroundColor: colors.divider },
   bar: { minWidth: 6, height: 6, borderRadius: radii.pill },
 });

@@ -1,36 +1,20 @@
 import { listDefaultPairCodes, parsePairCode } from '@majung/common/rules/currencyPairs.js';
 import { useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
 import CurrencyCalculator from '../../components/rates/CurrencyCalculator.js';
+import ExchangeSkeleton from '../../components/rates/ExchangeSkeleton.js';
 import RateChartCard from '../../components/rates/RateChartCard.js';
 import RatesQueryState from '../../components/rates/RatesQueryState.js';
 import SavedPairSection from '../../components/rates/SavedPairSection.js';
 import AppText from '../../components/ui/AppText.js';
-import Column from '../../components/ui/Column.js';
 import HeaderButton from '../../components/ui/HeaderButton.js';
-import ListSkeleton from '../../components/ui/ListSkeleton.js';
 import Screen from '../../components/ui/Screen.js';
 import ScreenScrollView from '../../components/ui/ScreenScrollView.js';
-import Skeleton from '../../components/ui/Skeleton.js';
 import { useDisclosure } from '../../hooks/useDisclosure.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import NewPairSheet from '../../modals/NewPairSheet.js';
 import { useRates } from '../../services/rateService.js';
 import { useSavedPairs } from '../../state/currencyPairStore.js';
 import { useSettings } from '../../state/settingsStore.js';
-import { spacing } from '../../theme/index.js';
-
-function ExchangeSkeleton() {
-  return (
-    <>
-      <Column gap="md" style={styles.skeleton}>
-        <Skeleton height={204} radius="card" />
-        <Skeleton height={156} radius="card" />
-      </Column>
-      <ListSkeleton rowCount={4} thumbnailSize={36} thumbnailRadius="pill" />
-    </>
-  );
-}
 
 /** `route.params.pair` selects one of the user's pairs by its code, such as `USD-THB`. */
 export default function ExchangeScreen({ route }) {
@@ -87,7 +71,3 @@ export default function ExchangeScreen({ route }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  skeleton: { padding: spacing.lg },
-});
