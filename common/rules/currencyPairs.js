@@ -22,6 +22,8 @@ export function listDefaultPairCodes({ homeCountry, currentCountry }) {
     [REFERENCE_CURRENCY, localCurrency],
     [localCurrency, homeCurrency],
     [REFERENCE_CURRENCY, homeCurrency],
+    // Prices in Laos are often in baht.
+    ...(localCurrency === 'LAK' ? [['THB', 'LAK']] : []),
     ...REGIONAL_CURRENCIES.map((currency) => [currency, homeCurrency]),
   ]
     .filter(([base, quote]) => base !== quote)

@@ -18,6 +18,10 @@ for (const [homeCountry, currentCountry, expected] of [
   });
 }
 
+test('the pairs in Laos include baht to kip', () => {
+  assert.ok(listDefaultPairCodes({ homeCountry: 'KR', currentCountry: 'LA' }).includes('THB-LAK'));
+});
+
 test("a user's choices apply on top of another country's defaults", () => {
   const choiceByPairCode = { 'USD-KRW': 'removed', 'JPY-KRW': 'pinned' };
   const pairs = listSavedPairs({ homeCountry: 'KR', currentCountry: 'LA' }, choiceByPairCode);
