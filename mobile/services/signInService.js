@@ -22,10 +22,7 @@ export function useSignInSteps() {
   async function startSession(token, account) {
     await sessionStore.getState().startSession({ token, account });
     // The countries chosen on this phone are newer than the account's.
-    updateSettings({
-      hasOnboarded: true,
-      wifiOnlyUpload: wifiOnlyUpload || account.wifiOnlyUpload,
-    });
+    updateSettings({ wifiOnlyUpload: wifiOnlyUpload || account.wifiOnlyUpload });
   }
 
   return {

@@ -71,10 +71,11 @@ test('a new code can be requested after the countdown', async () => {
   expect(await screen.findByText('We sent a new code.')).toBeOnTheScreen();
 });
 
-test('a guest onboards with no connection', async () => {
+test('a fresh install with no connection leaves the sign-in form as a guest', async () => {
   await launchApp(server, { isFreshInstall: true, conditions: { connectionType: 'none' } });
-  await pressControl('Look around first');
+  await pressControl('Continue with e-mail');
   await pressControl('Continue');
+  await pressControl('Look around first');
   expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
 });
 

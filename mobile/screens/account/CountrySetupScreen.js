@@ -1,5 +1,5 @@
 import { DESTINATION_COUNTRY_CODES } from '@majung/common/rules/countryNames.js';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import OptionField from '../../components/form/OptionField.js';
 import AppText from '../../components/ui/AppText.js';
 import Button from '../../components/ui/Button.js';
@@ -17,6 +17,9 @@ import { useSettingsUpdate } from '../../services/accountService.js';
 import { useSettings } from '../../state/settingsStore.js';
 import { colors, radii, spacing } from '../../theme/index.js';
 
+// Below this height, tall tiles would push the home country off the screen.
+const SHORT_WINDOW_HEIGHT = 700;
+
 export default function CountrySetupScreen({ navigation, route }) {
   const { t } = useLocale();
   const { homeCountry, currentCountry } = useSettings();
@@ -24,15 +27,12 @@ export default function CountrySetupScreen({ navigation, route }) {
   const exitOnboarding = useOnboardingExit();
   const destinationOptions = useCountryOptions(DESTINATION_COUNTRY_CODES);
   const homeOptions = useCountryOptions();
+  const isCompact = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
 
   function handleContinue() {
     const method = route.params.signInMethod;
-    if (method) {
-      navigation.navigate('SignIn', { method });
-    } else {
-      updateSettings({ hasOnboarded: true });
-      exitOnboarding();
-    }
+    if (method) navigation.navigate('SignIn', { method });
+    else exitOnboarding();
   }
 
   return (
@@ -56,11 +56,17 @@ export default function CountrySetupScreen({ navigation, route }) {
                 role="radio"
                 aria-checked={isSelected}
                 onPress={() => updateSettings({ currentCountry: value })}
-                style={[styles.tile, isSelected && styles.selectedTile]}
+                style={[
+                  styles.tile,
+                  isCompact && styles.compactTile,
+                  isSelected && styles.selectedTile,
+                ]}
               >
-                <Flag countryCode={value} size={48} />
+                <Flag countryCode={value} size={isCompact ? 28 : 48} />
                 <AppText variant="subheading">{label}</AppText>
-                {isSelected && <Icon name="checkmark-circle" style={styles.checkMark} />}
+                {isSelected && !isCompact && (
+                  <Icon name="checkmark-circle" style={styles.checkMark} />
+                )}
               </Touchable>
             );
           })}
@@ -88,6 +94,7 @@ const styles = StyleSheet.create({
     borderColor: colors.divider,
     borderRadius: radii.card,
   },
+  compactTile: { flexDirection: 'row', padding: spacing.sm },
   selectedTile: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
   checkMark: { position: 'absolute', top: spacing.sm, right: spacing.sm },
 });

@@ -12,6 +12,7 @@ import Screen from '../../components/ui/Screen.js';
 import ScreenIntroduction from '../../components/ui/ScreenIntroduction.js';
 import ScreenScrollView from '../../components/ui/ScreenScrollView.js';
 import { useLocale } from '../../hooks/useLocale.js';
+import { useOnboardingExit } from '../../hooks/useOnboardingExit.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import { useCapabilities } from '../../services/capabilityService.js';
 import { useSignInSteps } from '../../services/signInService.js';
@@ -34,7 +35,8 @@ const METHODS = {
 
 export default function SignInScreen({ navigation, route }) {
   const { t } = useLocale();
-  const { homeCountry } = useSettings();
+  const { homeCountry, hasOnboarded } = useSettings();
+  const exitOnboarding = useOnboardingExit();
   const { hasPhoneSignIn } = useCapabilities();
   const { requestCode } = useSignInSteps();
   const [method, setMethod] = useState(route.params?.method ?? 'email');
@@ -96,6 +98,9 @@ export default function SignInScreen({ navigation, route }) {
             label={t(`signIn.${otherMethod}.switchTo`)}
             onPress={() => setMethod(otherMethod)}
           />
+        )}
+        {!hasOnboarded && (
+          <Button variant="text" isSmall label={t('welcome.guest')} onPress={exitOnboarding} />
         )}
       </ScreenScrollView>
     </Screen>
