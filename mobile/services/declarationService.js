@@ -1,12 +1,12 @@
 import { autofillDeclaration, listDeclarationSections } from '@majung/common/rules/declaration.js';
 import { applyAutofill, resolveAnswer } from '@majung/common/rules/declarationAnswers.js';
-import { useTrip } from '../state/tripStore.js';
 import { getDeclaration, useVault } from '../state/vaultStore.js';
+import { useActiveTripStatus } from './tripService.js';
 
 /** Returns the sections of `template`, each field with its `answer` for `passport`, and actions. */
 export function useDeclaration(template, passport) {
   const { declarations, updateDeclaration } = useVault();
-  const trip = useTrip();
+  const trip = useActiveTripStatus()?.trip;
   const key = { passportId: passport?.id, countryCode: template.countryCode };
   const declaration = getDeclaration(declarations, key);
   const isTraveler = trip?.travelerIds.includes(passport?.id);

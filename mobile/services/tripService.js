@@ -72,6 +72,12 @@ export function useTripStatus() {
   };
 }
 
+/** Returns the result of `useTripStatus` for an upcoming or ongoing trip, and otherwise null. */
+export function useActiveTripStatus() {
+  const status = useTripStatus();
+  return status?.phase === 'finished' ? null : status;
+}
+
 export function useTripActions() {
   const store = useStoreApi(tripStore);
   return {

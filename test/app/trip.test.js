@@ -34,6 +34,21 @@ test("Autofill fills the trip's fields", async () => {
   }
 });
 
+test('Autofill takes nothing from a finished trip', async () => {
+  await launchEntryPrep(server, { conditions: getClockConditions('2027-06-01T12:00:00+07:00') });
+  await addPassport();
+  await pressControl(/Add your trip/);
+  await pressControl(/^Arrival date/);
+  await pickDateTime('2027-03-01');
+  await pressControl(/^Departure date/);
+  await pickDateTime('2027-03-08');
+  await submitForm('Save trip');
+  await autofillThailandForm();
+
+  expect(screen.getByDisplayValue('HONG')).toBeVisible();
+  expect(screen.queryByDisplayValue('2027/03/01')).toBeNull();
+});
+
 test('an autofilled Hangul address is flagged', async () => {
   await launchWithTrip({ trip: { address: '방콕 사톤로 9' } });
   await autofillThailandForm();

@@ -29,7 +29,9 @@ async function addPassport(app, changes) {
   await app.enterText('Date of issue', passport.issueDate);
   await app.enterText('Date of expiry', passport.expiryDate);
   await app.pressControl('Save passport');
-  await app.waitForText(`${passport.surname} ${passport.givenNames}`);
+  await app.page
+    .getByRole('button', { name: `${passport.surname} ${passport.givenNames}` })
+    .waitFor();
 }
 
 async function autofillForm(app) {

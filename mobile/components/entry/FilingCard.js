@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useExternalActions } from '../../hooks/useExternalActions.js';
 import { useLocale } from '../../hooks/useLocale.js';
-import { useTripStatus } from '../../services/tripService.js';
+import { useActiveTripStatus } from '../../services/tripService.js';
 import Button from '../ui/Button.js';
 import Card from '../ui/Card.js';
 import Divider from '../ui/Divider.js';
@@ -17,7 +17,7 @@ export default function FilingCard({ template, passport }) {
   const { t, language } = useLocale();
   const navigation = useNavigation();
   const { openUrl } = useExternalActions();
-  const { trip, travelers } = useTripStatus() ?? {};
+  const { trip, travelers } = useActiveTripStatus() ?? {};
   const traveler =
     trip?.destination === template.countryCode &&
     travelers.find((candidate) => candidate.passport.id === passport?.id);

@@ -10,41 +10,59 @@ import OptionField from '../form/OptionField.js';
 import Card from '../ui/Card.js';
 import { PRIVATE_INPUT_PROPS } from './privateInputProps.js';
 
-function PassportDateField({ control, name, example }) {
-  const { t, formatDate } = useLocale();
-  const { value: date } = parseDateInput(useWatch({ control, name }));
+/** The text field that the keyboard's Next key moves to. */
+const NEXT_FIELD_NAMES = {
+  surname: 'givenNames',
+  givenNames: 'birthDate',
+  number: 'issueDate',
+  issueDate: 'expiryDate',
+};
+
+function PassportTextField({ form, name, ...textFieldProps }) {
+  const { t } = useLocale();
+  const nextName = NEXT_FIELD_NAMES[name];
   return (
     <FormTextField
       {...PRIVATE_INPUT_PROPS}
-      control={control}
+      control={form.control}
       name={name}
       label={t(`passport.${name}`)}
+      autoCapitalize="characters"
+      keyboardType="ascii-capable"
+      enterKeyHint={nextName ? 'next' : 'done'}
+      submitBehavior={nextName ? 'submit' : 'blurAndSubmit'}
+      onSubmitEditing={() => nextName && form.setFocus(nextName)}
+      {...textFieldProps}
+    />
+  );
+}
+
+function PassportDateField({ form, name, example }) {
+  const { t, formatDate } = useLocale();
+  const { value: date } = parseDateInput(useWatch({ control: form.control, name }));
+  return (
+    <PassportTextField
+      form={form}
+      name={name}
       hint={date ? formatDate(date) : t('passport.dateHint', { example })}
       keyboardType="numbers-and-punctuation"
     />
   );
 }
 
-export default function PassportFields({ control }) {
+export default function PassportFields({ form }) {
   const { t } = useLocale();
   const nationalityOptions = useAlpha3CountryOptions();
-  const getTextProps = (name) => ({
-    ...PRIVATE_INPUT_PROPS,
-    control,
-    name,
-    label: t(`passport.${name}`),
-    autoCapitalize: 'characters',
-    keyboardType: 'ascii-capable',
-  });
+
   return (
     <>
       <Card gap="md">
-        <FormTextField {...getTextProps('surname')} hint={t('passport.nameHint')} />
-        <FormTextField {...getTextProps('givenNames')} />
-        <PassportDateField control={control} name="birthDate" example="19910314" />
+        <PassportTextField form={form} name="surname" hint={t('passport.nameHint')} />
+        <PassportTextField form={form} name="givenNames" />
+        <PassportDateField form={form} name="birthDate" example="19910314" />
         <FormField
           component={ChipField}
-          control={control}
+          control={form.control}
           name="sex"
           label={t('passport.sex')}
           options={PASSPORT_SEXES.map((value) => ({ value, label: t(`passport.sexes.${value}`) }))}
@@ -53,14 +71,14 @@ export default function PassportFields({ control }) {
       <Card gap="md">
         <FormField
           component={OptionField}
-          control={control}
+          control={form.control}
           name="nationality"
           label={t('passport.nationality')}
           options={nationalityOptions}
         />
-        <FormTextField {...getTextProps('number')} />
-        <PassportDateField control={control} name="issueDate" example="20230522" />
-        <PassportDateField control={control} name="expiryDate" example="20330522" />
+        <PassportTextField form={form} name="number" />
+        <PassportDateField form={form} name="issueDate" example="20230522" />
+        <PassportDateField form={form} name="expiryDate" example="20330522" />
       </Card>
     </>
   );

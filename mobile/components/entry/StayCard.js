@@ -13,12 +13,13 @@ function getSourceKey({ trip, stayProgress }) {
   return stayProgress ? 'stay.fromRule' : 'stay.unknown';
 }
 
-/** The permitted days left after arrival, and their correction from the entry stamp. */
+/** The permitted days left after arrival, and their correction from the stamp. Citizens have none. */
 export default function StayCard({ status }) {
   const { t } = useLocale();
   const { correctLastDate } = useTripActions();
   const dateSheet = useDisclosure();
-  const { trip, stayProgress } = status;
+  const { trip, checks, stayProgress } = status;
+  if (checks?.every(({ visaRule }) => visaRule.requirement === 'citizen')) return null;
   return (
     <>
       <SectionHeader

@@ -1,7 +1,10 @@
+import { getCountryName } from '@majung/common/rules/countryNames.js';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useLocale } from '../../hooks/useLocale.js';
-import { useTripStatus } from '../../services/tripService.js';
+import { useSettingsUpdate } from '../../services/accountService.js';
+import { useActiveTripStatus } from '../../services/tripService.js';
+import { useSettings } from '../../state/settingsStore.js';
 import { spacing } from '../../theme/index.js';
 import Button from '../ui/Button.js';
 import Card from '../ui/Card.js';
@@ -20,14 +23,31 @@ function getPassportTag(t, { summary, minimumMonthCount }) {
   return { ...VALIDITY_TAGS[validity], label };
 }
 
+/** Makes `destination` the current country. It is absent when that is already so. */
+function CountrySwitchButton({ destination }) {
+  const { t, language } = useLocale();
+  const { currentCountry } = useSettings();
+  const updateSettings = useSettingsUpdate();
+  if (destination === currentCountry) return null;
+  return (
+    <Button
+      isSmall
+      variant="secondary"
+      icon="swap-horizontal"
+      label={t('trip.switchCountry', { country: getCountryName(destination, language) })}
+      onPress={() => updateSettings({ currentCountry: destination })}
+    />
+  );
+}
+
 /** Home's card for the current trip. It shows no passport value, and nothing without a trip. */
 export default function TripStatusCard() {
   const locale = useLocale();
   const navigation = useNavigation();
-  const status = useTripStatus();
-  if (!status || status.phase === 'finished') return null;
+  const status = useActiveTripStatus();
+  if (!status) return null;
 
-  const { phase, summary, stayProgress, daysUntilArrival } = status;
+  const { trip, phase, summary, stayProgress, daysUntilArrival } = status;
   const isEntryAhead = daysUntilArrival >= 0;
   return (
     <Card gap="md">
@@ -50,6 +70,7 @@ export default function TripStatusCard() {
           onPress={() => navigation.navigate('FilingConfirmation')}
         />
       )}
+      {phase === 'staying' && <CountrySwitchButton destination={trip.destination} />}
     </Card>
   );
 }

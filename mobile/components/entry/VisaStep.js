@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { useExternalActions } from '../../hooks/useExternalActions.js';
 import { useLocale } from '../../hooks/useLocale.js';
-import { spacing } from '../../theme/index.js';
+import { sizes, spacing } from '../../theme/index.js';
 import { describeVisaRule } from '../../utils/describeVisaRule.js';
 import FactNote from '../country/FactNote.js';
 import VerificationTag from '../country/VerificationTag.js';
@@ -17,24 +17,24 @@ function VisaRow({ nationality, visaRule }) {
   const { openUrl } = useExternalActions();
   const { note, verification, officialUrl } = visaRule;
   return (
-    <Row gap="md" style={styles.row}>
-      <Flag countryCode={nationality} size={28} />
-      <Column gap="xs" flex={1}>
-        <Row wraps>
+    <Column gap="none" style={styles.rule}>
+      <Row style={styles.summary}>
+        <Flag countryCode={nationality} size={28} />
+        <Row wraps flex={1}>
           <AppText variant="bodyStrong">{describeVisaRule(t, visaRule)}</AppText>
           {verification && <VerificationTag verification={verification} />}
         </Row>
-        <FactNote note={note} />
-      </Column>
-      {officialUrl && (
-        <IconButton
-          icon="open-outline"
-          label={t('declaration.openSite')}
-          style={styles.link}
-          onPress={() => openUrl(officialUrl)}
-        />
-      )}
-    </Row>
+        {officialUrl && (
+          <IconButton
+            icon="open-outline"
+            label={t('declaration.openSite')}
+            style={styles.link}
+            onPress={() => openUrl(officialUrl)}
+          />
+        )}
+      </Row>
+      <FactNote note={note} />
+    </Column>
   );
 }
 
@@ -54,6 +54,7 @@ export default function VisaStep({ status }) {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: spacing.md },
-  link: { marginHorizontal: -spacing.md },
+  rule: { paddingTop: spacing.xs, paddingBottom: spacing.md },
+  summary: { minHeight: sizes.touchTarget },
+  link: { marginRight: -spacing.md },
 });

@@ -2,6 +2,8 @@ export default {
   entry: {
     title: 'Entry Prep',
     forms: 'Arrival forms',
+    fillForm: 'Fill in the arrival form',
+    checkFields: 'Please check: {{labels}}',
     privacy: 'Your passports, answers and trip stay on this phone. Majung never uploads them.',
   },
   vault: {
@@ -43,6 +45,7 @@ export default {
     newTitle: 'New passport',
     editTitle: 'Edit passport',
     privacy: 'Encrypted on this phone and never uploaded.',
+    namePlaceholder: 'Your name',
     surname: 'Surname',
     givenNames: 'Given names',
     nameHint: 'In Latin letters, exactly as printed.',
@@ -144,6 +147,7 @@ export default {
     daysUntilArrival_other: 'In {{count}} days',
     dayNumber: 'Day {{dayNumber}}',
     finished: 'Ended',
+    switchCountry: 'Switch Home to {{country}}',
     planNext: 'Plan your next trip',
     passportStatus: {
       valid: 'Passport valid',

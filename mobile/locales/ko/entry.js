@@ -2,6 +2,8 @@ export default {
   entry: {
     title: '입국 준비',
     forms: '입국 신고서',
+    fillForm: '입국 신고서 작성하기',
+    checkFields: '확인해 주세요: {{labels}}',
     privacy: '여권, 작성한 답변, 여행 일정은 이 휴대폰에만 저장돼요. 서버로 보내지 않아요.',
   },
   vault: {
@@ -41,6 +43,7 @@ export default {
     newTitle: '새 여권',
     editTitle: '여권 수정',
     privacy: '이 휴대폰에만 암호화해서 저장해요.',
+    namePlaceholder: '여권 영문 이름',
     surname: '영문 성',
     givenNames: '영문 이름',
     nameHint: '여권에 적힌 철자 그대로 써 주세요.',
@@ -138,6 +141,7 @@ export default {
     daysUntilArrival_other: 'D-{{count}}',
     dayNumber: '{{dayNumber}}일째',
     finished: '지난 여행',
+    switchCountry: '홈을 {{country}} 기준으로 보기',
     planNext: '다음 여행 준비하기',
     passportStatus: {
       valid: '여권 기간 충분',

@@ -28,9 +28,24 @@ export default function EntryPrepScreen({ navigation }) {
   const isTripActive = Boolean(status) && status.phase !== 'finished';
   const countryCode = isTripActive ? status.trip.destination : currentCountry;
   const hasStoredData = Boolean(status) || hasPassports || vault.status === 'unreadable';
+  const isFilingDue =
+    status?.daysUntilArrival >= 0 &&
+    status.travelers.length > 0 &&
+    !status.summary.isFilingComplete;
 
   return (
-    <VaultScreen unlocksOnOpen={hasPassports} title={t('entry.title')}>
+    <VaultScreen
+      unlocksOnOpen={hasPassports}
+      title={t('entry.title')}
+      footer={
+        isFilingDue && (
+          <Button
+            label={t('entry.fillForm')}
+            onPress={() => navigation.navigate('Declaration', { id: countryCode })}
+          />
+        )
+      }
+    >
       <ScreenScrollView>
         <TripBanner status={status} />
         {status?.phase === 'finished' && (

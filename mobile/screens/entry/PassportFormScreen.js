@@ -2,11 +2,12 @@ import { toAlpha3Code } from '@majung/common/rules/countryNames.js';
 import { PASSPORT_KEYS, passportSchema } from '@majung/common/schemas/passportSchemas.js';
 import { useState } from 'react';
 import PassportFields from '../../components/entry/PassportFields.js';
+import PassportPreview from '../../components/entry/PassportPreview.js';
+import SaveFooter from '../../components/entry/SaveFooter.js';
 import VaultAccessCard from '../../components/entry/VaultAccessCard.js';
 import VaultScreen from '../../components/entry/VaultScreen.js';
 import DiscardGuard from '../../components/form/DiscardGuard.js';
 import Button from '../../components/ui/Button.js';
-import Notice from '../../components/ui/Notice.js';
 import ScreenScrollView from '../../components/ui/ScreenScrollView.js';
 import { useDevice } from '../../contexts/AppContext.js';
 import { useDisclosure } from '../../hooks/useDisclosure.js';
@@ -60,17 +61,17 @@ export default function PassportFormScreen({ navigation, route }) {
       title={t(passportId ? 'passport.editTitle' : 'passport.newTitle')}
       footer={
         isUnlocked && (
-          <Button
+          <SaveFooter
+            form={form}
             label={t('passport.save')}
-            isLoading={form.isSubmitting}
-            onPress={form.submitForm}
+            getFieldLabel={(name) => t(`passport.${name}`)}
           />
         )
       }
     >
       <ScreenScrollView>
-        <Notice tone="primary" icon="lock-closed-outline" message={t('passport.privacy')} />
-        {isUnlocked ? <PassportFields control={form.control} /> : <VaultAccessCard />}
+        {isUnlocked && <PassportPreview control={form.control} />}
+        {isUnlocked ? <PassportFields form={form} /> : <VaultAccessCard />}
         {isUnlocked && passportId && (
           <Button variant="dangerTint" label={t('passport.delete')} onPress={deletionSheet.open} />
         )}
