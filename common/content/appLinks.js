@@ -95,6 +95,7 @@ export const APP_LINKS = [
   }),
   createLinks('safe-travel', 'TH LA VN', {
     kind: 'travel',
+    category: 'safety',
     name: { ko: '해외안전여행', en: 'Korea Safe Travel' },
     description: {
       ko: '외교부의 여행경보와 안전 공지를 받아요.',
@@ -105,6 +106,7 @@ export const APP_LINKS = [
   }),
   createLinks('google-maps', 'TH LA VN', {
     kind: 'travel',
+    category: 'maps',
     name: { ko: '구글 지도', en: 'Google Maps' },
     description: {
       ko: '길을 찾고, 지도를 미리 내려받아 둘 수 있어요.',
@@ -115,6 +117,7 @@ export const APP_LINKS = [
   }),
   createLinks('naver-map', 'KR', {
     kind: 'travel',
+    category: 'maps',
     name: { ko: '네이버 지도', en: 'Naver Map' },
     description: {
       ko: '도보와 대중교통 길찾기에 좋아요.',
@@ -125,6 +128,7 @@ export const APP_LINKS = [
   }),
   createLinks('papago', 'TH VN KR', {
     kind: 'travel',
+    category: 'translation',
     name: { ko: '파파고', en: 'Papago' },
     description: {
       ko: '대화와 사진 속 글자를 번역해요.',
@@ -135,6 +139,7 @@ export const APP_LINKS = [
   }),
   createLinks('google-translate', ALL_DESTINATIONS, {
     kind: 'travel',
+    category: 'translation',
     name: { ko: '구글 번역', en: 'Google Translate' },
     description: {
       ko: '태국어, 라오어, 베트남어를 모두 번역해요.',
@@ -145,6 +150,7 @@ export const APP_LINKS = [
   }),
   createLinks('agoda', ALL_DESTINATIONS, {
     kind: 'travel',
+    category: 'stays',
     name: { ko: '아고다', en: 'Agoda' },
     description: { ko: '호텔과 게스트하우스를 예약해요.', en: 'Book hotels and guesthouses.' },
     webUrl: 'https://www.agoda.com',
@@ -152,6 +158,7 @@ export const APP_LINKS = [
   }),
   createLinks('klook', ALL_DESTINATIONS, {
     kind: 'travel',
+    category: 'tickets',
     name: { ko: '클룩', en: 'Klook' },
     description: {
       ko: '투어, 입장권, 공항 픽업을 예약해요.',
@@ -162,6 +169,7 @@ export const APP_LINKS = [
   }),
   createLinks('grab', 'TH VN', {
     kind: 'local',
+    category: 'rides',
     name: { ko: '그랩', en: 'Grab' },
     description: {
       ko: '요금을 미리 보고 차를 부르거나 음식을 시켜요.',
@@ -172,6 +180,7 @@ export const APP_LINKS = [
   }),
   createLinks('bolt', 'TH', {
     kind: 'local',
+    category: 'rides',
     name: { ko: '볼트', en: 'Bolt' },
     description: {
       ko: '그랩과 요금을 비교해 보기 좋은 차량 호출 앱이에요.',
@@ -182,6 +191,7 @@ export const APP_LINKS = [
   }),
   createLinks('line', 'TH', {
     kind: 'local',
+    category: 'messenger',
     name: { ko: '라인', en: 'LINE' },
     description: {
       ko: '태국 가게나 숙소와 연락할 때 쓰는 메신저예요.',
@@ -192,6 +202,7 @@ export const APP_LINKS = [
   }),
   createLinks('line-man', 'TH', {
     kind: 'local',
+    category: 'delivery',
     name: { ko: '라인맨', en: 'LINE MAN' },
     description: {
       ko: '동네 식당 음식을 배달시켜요.',
@@ -201,6 +212,7 @@ export const APP_LINKS = [
   }),
   createLinks('loca', 'LA', {
     kind: 'local',
+    category: 'rides',
     name: { ko: '로카', en: 'LOCA' },
     description: {
       ko: '그랩이 없는 라오스에서 택시를 불러요.',
@@ -210,6 +222,7 @@ export const APP_LINKS = [
   }),
   createLinks('lcr-ticket', 'LA', {
     kind: 'local',
+    category: 'tickets',
     name: { ko: 'LCR 티켓', en: 'LCR Ticket' },
     description: {
       ko: '방비엥, 루앙프라방행 기차표를 예매해요.',
@@ -220,6 +233,7 @@ export const APP_LINKS = [
   }),
   createLinks('green-sm', 'LA VN', {
     kind: 'local',
+    category: 'rides',
     name: { ko: '그린 SM', en: 'Green SM' },
     description: {
       ko: '전기 택시를 불러요. 예전 이름은 Xanh SM이에요.',
@@ -229,6 +243,7 @@ export const APP_LINKS = [
   }),
   createLinks('zalo', 'VN', {
     kind: 'local',
+    category: 'messenger',
     name: { ko: '잘로', en: 'Zalo' },
     description: {
       ko: '베트남 가게나 기사와 연락할 때 쓰는 메신저예요.',
@@ -239,6 +254,7 @@ export const APP_LINKS = [
   }),
   createLinks('be', 'VN', {
     kind: 'local',
+    category: 'rides',
     name: { ko: 'Be', en: 'Be' },
     description: {
       ko: '오토바이와 차를 부르는 베트남 앱이에요.',
@@ -248,12 +264,14 @@ export const APP_LINKS = [
   }),
   createLinks('kakao-t', 'KR', {
     kind: 'local',
+    category: 'rides',
     name: { ko: '카카오 T', en: 'Kakao T' },
     description: { ko: '전국에서 택시를 불러요.', en: 'Call a taxi across Korea.' },
     ...createStoreListing(981110422, 'com.kakao.taxi'),
   }),
   createLinks('kakaotalk', ALL_DESTINATIONS, {
     kind: 'local',
+    category: 'messenger',
     name: { ko: '카카오톡', en: 'KakaoTalk' },
     description: {
       ko: '한국인이 운영하는 가게나 숙소에 문의할 때 써요.',

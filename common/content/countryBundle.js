@@ -4,7 +4,7 @@ import { DECLARATION_TEMPLATES } from './declarations/index.js';
 
 /** Of a phone's bundle and the server's, the one with the higher `revision` applies. */
 export const COUNTRY_BUNDLE = {
-  revision: 3,
+  revision: 4,
   countries: COUNTRIES,
   declarationTemplates: DECLARATION_TEMPLATES,
   appLinks: APP_LINKS,

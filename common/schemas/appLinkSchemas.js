@@ -10,6 +10,18 @@ import { verificationSchema } from './verificationSchemas.js';
 
 export const APP_LINK_KINDS = ['immigration', 'travel', 'local'];
 
+/** What an app is for, which selects its illustration. */
+export const APP_LINK_CATEGORIES = [
+  'rides',
+  'delivery',
+  'maps',
+  'translation',
+  'messenger',
+  'stays',
+  'tickets',
+  'safety',
+];
+
 export const appLinkIdSchema = z.string().regex(/^[a-z0-9-]{1,60}$/);
 
 /** `id` is absent from a link that is not stored yet. */
@@ -18,6 +30,7 @@ export const appLinkSchema = z
     id: appLinkIdSchema.optional(),
     countryCode: countryCodeSchema,
     kind: z.enum(APP_LINK_KINDS),
+    category: z.enum(APP_LINK_CATEGORIES).nullish(),
     name: createLocalizedTextSchema({ max: 60 }),
     description: createLocalizedTextSchema({ max: 120 }).nullish(),
     iosUrl: allowBlank(httpsUrlSchema),

@@ -2,24 +2,21 @@ import { DESTINATION_COUNTRY_CODES } from '@majung/common/rules/countryNames.js'
 import { useNavigation } from '@react-navigation/native';
 import { useExternalActions } from '../../hooks/useExternalActions.js';
 import { useLocale } from '../../hooks/useLocale.js';
-import { useTrip } from '../../state/tripStore.js';
+import { useActiveTripStatus } from '../../services/tripService.js';
 import AppText from '../ui/AppText.js';
 import Button from '../ui/Button.js';
 import Column from '../ui/Column.js';
 import FactCard from './FactCard.js';
 
-/** The accommodation of the user's trip, when that trip is to `countryCode`. */
+/** The accommodation of the trip to `countryCode`. It is absent while the trip is to elsewhere. */
 export default function AccommodationCard({ countryCode }) {
   const { t } = useLocale();
   const navigation = useNavigation();
   const { copyText } = useExternalActions();
-  const trip = useTrip();
+  const trip = useActiveTripStatus()?.trip;
   if (!DESTINATION_COUNTRY_CODES.includes(countryCode)) return null;
-
-  const lines =
-    trip?.destination === countryCode
-      ? [trip.accommodationName, trip.accommodationAddress].filter(Boolean)
-      : [];
+  if (trip && trip.destination !== countryCode) return null;
+  const lines = [trip?.accommodationName, trip?.accommodationAddress].filter(Boolean);
 
   return (
     <FactCard illustration="hotel" title={t('emergency.accommodation.title')}>

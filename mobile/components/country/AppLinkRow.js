@@ -4,16 +4,28 @@ import { useExternalActions } from '../../hooks/useExternalActions.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { spacing } from '../../theme/index.js';
 import AppText from '../ui/AppText.js';
-import Avatar from '../ui/Avatar.js';
 import Column from '../ui/Column.js';
 import Flag from '../ui/Flag.js';
 import Icon from '../ui/Icon.js';
+import IllustrationTile from '../ui/IllustrationTile.js';
 import Touchable from '../ui/Touchable.js';
 
 const ICON_BY_TARGET = {
   ios: 'logo-apple-appstore',
   android: 'logo-google-playstore',
   website: 'open-outline',
+};
+
+const DEFAULT_TILE = { name: 'mobile-phone', gradient: 'lavender' };
+const TILE_BY_CATEGORY = {
+  rides: { name: 'taxi', gradient: 'mint' },
+  delivery: { name: 'motor-scooter', gradient: 'peach' },
+  maps: { name: 'world-map', gradient: 'mint' },
+  translation: { name: 'speaking-head', gradient: 'lavender' },
+  messenger: { name: 'speech-balloon', gradient: 'sky' },
+  stays: { name: 'hotel', gradient: 'sand' },
+  tickets: { name: 'luggage', gradient: 'peach' },
+  safety: { name: 'shield', gradient: 'sky' },
 };
 
 /** Opens the `link` in this platform's store, else its website. For use in a RowGroup. */
@@ -26,9 +38,9 @@ export default function AppLinkRow({ link }) {
   return (
     <Touchable role="link" onPress={() => openUrl(url)} style={styles.row}>
       {link.kind === 'immigration' ? (
-        <Flag countryCode={link.countryCode} size={44} />
+        <Flag countryCode={link.countryCode} size={48} />
       ) : (
-        <Avatar user={{ displayName: link.name[language] }} />
+        <IllustrationTile {...(TILE_BY_CATEGORY[link.category] ?? DEFAULT_TILE)} />
       )}
       <Column gap="xxs" flex={1}>
         <AppText variant="bodyStrong">{link.name[language]}</AppText>

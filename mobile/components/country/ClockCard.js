@@ -35,17 +35,15 @@ function describeTimeDifference(t, differenceMinutes, city) {
   });
 }
 
-function SecondaryClock({ countryCode, label, time }) {
+function SecondaryClock({ countryCode, label, timeZone, now }) {
   return (
-    <Row wraps justify="space-between" gap="xs" style={styles.secondaryClock}>
-      <Row>
-        <Flag countryCode={countryCode} />
-        <AppText variant="bodyStrong" color="onDark" isNumeric style={styles.secondaryTime}>
-          {time}
-        </AppText>
-      </Row>
-      <AppText variant="caption" color="onDark">
+    <Row style={styles.secondaryClock}>
+      <Flag countryCode={countryCode} />
+      <AppText color="onDark" style={styles.secondaryLabel}>
         {label}
+      </AppText>
+      <AppText variant="bodyStrong" color="onDark" isNumeric>
+        {getZonedDateTime(now, timeZone).time}
       </AppText>
     </Row>
   );
@@ -95,29 +93,33 @@ export default function ClockCard({ country, home }) {
           size={64}
         />
       </Row>
-      {isTimeZone(home.timeZone) && (
+      {isTimeZone(home.timeZone) && home.code !== country.code && (
         <>
+          <AppText color="onDark">{compareWithHome(mainZone)}</AppText>
           <SecondaryClock
             countryCode={home.code}
-            label={compareWithHome(mainZone)}
-            time={`${home.cityName[language]} ${getZonedDateTime(now, home.timeZone).time}`}
+            label={home.cityName[language]}
+            timeZone={home.timeZone}
+            now={now}
           />
-          {otherZones.map((timeZone, index) => (
-            <SecondaryClock
-              key={index}
-              countryCode={country.code}
-              label={compareWithHome(timeZone)}
-              time={`${getZoneCityName(timeZone)} ${getZonedDateTime(now, timeZone).time}`}
-            />
-          ))}
         </>
       )}
+      {isTimeZone(home.timeZone) &&
+        otherZones.map((timeZone, index) => (
+          <SecondaryClock
+            key={index}
+            countryCode={country.code}
+            label={`${getZoneCityName(timeZone)} · ${compareWithHome(timeZone)}`}
+            timeZone={timeZone}
+            now={now}
+          />
+        ))}
     </LinearGradient>
   );
 }
 
 const styles = StyleSheet.create({
-  secondaryTime: { flexShrink: 1 },
+  secondaryLabel: { flex: 1 },
   card: { gap: spacing.sm, padding: spacing.lg, borderRadius: radii.card },
   secondaryClock: {
     paddingHorizontal: spacing.md,

@@ -1,5 +1,5 @@
 import { useRoute } from '@react-navigation/native';
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 import { useCountryOptions } from '../../hooks/useCountryOptions.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useCountries, useCountry, useCountryContentQuery } from '../../services/countryService.js';
@@ -8,47 +8,46 @@ import ChipGroup from '../ui/ChipGroup.js';
 import EmptyState from '../ui/EmptyState.js';
 import QueryState from '../ui/QueryState.js';
 import Screen from '../ui/Screen.js';
-import ScreenScrollView from '../ui/ScreenScrollView.js';
 
 /**
  * A screen that renders `children(country)` under a chip for each country. It opens on the route's
- * `id`, else on the user's current country.
+ * `id`, else on `defaultCode`, else on the user's current country.
  */
-export default function CountryScreen({ title, children }) {
+export default function CountryScreen({ title, defaultCode, children }) {
   const { t } = useLocale();
   const { currentCountry } = useSettings();
-  const [code, setCode] = useState(useRoute().params?.id?.toUpperCase() ?? currentCountry);
+  const routeCode = useRoute().params?.id?.toUpperCase();
+  const [initialCode] = useState(routeCode ?? defaultCode ?? currentCountry);
+  const [code, setCode] = useState(initialCode);
   const query = useCountryContentQuery();
   const country = useCountry(code);
-  const [initialCode] = useState(code);
-  // The first chip is the initial country, which is then visible without scrolling.
-  const countryCodes = useCountries()
-    .map((listedCountry) => listedCountry.code)
-    .sort((a, b) => Number(b === initialCode) - Number(a === initialCode));
-  const options = useCountryOptions(countryCodes);
+  const listedCodes = useCountries().map((listedCountry) => listedCountry.code);
+  // The first two chips are visible without scrolling.
+  const orderedCodes = [...new Set([initialCode, currentCountry, ...listedCodes])];
+  const options = useCountryOptions(orderedCodes.filter((value) => listedCodes.includes(value)));
 
   return (
-    <Screen title={title}>
-      <ScreenScrollView onRefresh={query.refetch}>
-        <ChipGroup isScrollable options={options} value={code} onChange={setCode} />
-        {country ? (
-          children(country)
-        ) : (
-          <QueryState query={query} isCompact>
-            {() => (
-              <EmptyState
-                illustration="compass"
-                title={t('countryInfo.missingTitle')}
-                message={t('countryInfo.missingMessage')}
-                action={{
-                  label: t('countryInfo.showCurrent'),
-                  onPress: () => setCode(currentCountry),
-                }}
-              />
-            )}
-          </QueryState>
-        )}
-      </ScreenScrollView>
+    <Screen
+      title={title}
+      headerContent={<ChipGroup isScrollable options={options} value={code} onChange={setCode} />}
+    >
+      {country ? (
+        <Fragment key={code}>{children(country)}</Fragment>
+      ) : (
+        <QueryState query={query}>
+          {() => (
+            <EmptyState
+              illustration="compass"
+              title={t('countryInfo.missingTitle')}
+              message={t('countryInfo.missingMessage')}
+              action={{
+                label: t('countryInfo.showCurrent'),
+                onPress: () => setCode(currentCountry),
+              }}
+            />
+          )}
+        </QueryState>
+      )}
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import AppText from '../ui/AppText.js';
 import Button from '../ui/Button.js';
 import Column from '../ui/Column.js';
 import IllustrationTile from '../ui/IllustrationTile.js';
+import Notice from '../ui/Notice.js';
 import Row from '../ui/Row.js';
 import RowGroup from '../ui/RowGroup.js';
 import FactNote from './FactNote.js';
@@ -31,7 +32,7 @@ function EmergencyContact({ contact, previousContact, buttonVariant }) {
     <Button
       key={index}
       isSmall
-      variant={buttonVariant}
+      variant={number === contact.number ? buttonVariant : 'dangerTint'}
       icon="call"
       label={number}
       aria-label={t('emergency.call', { name, number })}
@@ -45,7 +46,7 @@ function EmergencyContact({ contact, previousContact, buttonVariant }) {
       <Row gap="md">
         <IllustrationTile {...TILE_BY_KIND[contact.kind]} size={40} />
         <Row wraps gap="xs" flex={1}>
-          <AppText variant="bodyStrong" style={styles.name}>
+          <AppText variant="subheading" style={styles.name}>
             {name}
           </AppText>
           <VerificationTag verification={contact.verification} />
@@ -59,6 +60,8 @@ function EmergencyContact({ contact, previousContact, buttonVariant }) {
 }
 
 export default function EmergencyContactList({ contacts, buttonVariant = 'secondary' }) {
+  const { t } = useLocale();
+  if (contacts.length === 0) return <Notice message={t('emergency.noNumbers')} />;
   return (
     <RowGroup>
       {contacts.map((contact, index) => (
@@ -76,6 +79,6 @@ export default function EmergencyContactList({ contacts, buttonVariant = 'second
 const styles = StyleSheet.create({
   contact: { paddingVertical: spacing.md },
   name: { flexShrink: 1 },
-  inlineButton: { minWidth: 96 },
+  inlineButton: { minWidth: '32%' },
   wideButton: { flexGrow: 1 },
 });

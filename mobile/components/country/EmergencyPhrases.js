@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useCountryPhrases } from '../../hooks/useCountryPhrases.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useShortPronunciation } from '../../hooks/useShortPronunciation.js';
+import { useSettings } from '../../state/settingsStore.js';
 import { spacing } from '../../theme/index.js';
 import PlayPhraseButton from '../language/PlayPhraseButton.js';
 import AppText from '../ui/AppText.js';
@@ -42,8 +43,8 @@ function EmergencyPhrase({ phrase }) {
 
 /** Sentences in the language of `countryCode`, or in English where the phrasebook lacks it. */
 export default function EmergencyPhrases({ countryCode }) {
-  const isKorea = countryCode === 'KR';
-  const phraseIds = EMERGENCY_PHRASE_IDS.filter((id) => !(isKorea && id === EMBASSY_PHRASE_ID));
+  const isKoreanAbroad = useSettings().homeCountry === 'KR' && countryCode !== 'KR';
+  const phraseIds = EMERGENCY_PHRASE_IDS.filter((id) => isKoreanAbroad || id !== EMBASSY_PHRASE_ID);
   const phrases = useCountryPhrases(phraseIds, countryCode);
 
   return (

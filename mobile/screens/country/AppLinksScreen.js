@@ -12,14 +12,16 @@ import EmptyState from '../../components/ui/EmptyState.js';
 import Illustration from '../../components/ui/Illustration.js';
 import Notice from '../../components/ui/Notice.js';
 import RowGroup from '../../components/ui/RowGroup.js';
+import ScreenScrollView from '../../components/ui/ScreenScrollView.js';
 import SectionHeader from '../../components/ui/SectionHeader.js';
 import { useLocale } from '../../hooks/useLocale.js';
-import { useAppLinks } from '../../services/countryService.js';
+import { useAppLinks, useCountryContentQuery } from '../../services/countryService.js';
 import { gradients, radii, spacing } from '../../theme/index.js';
 
 function AppLinkSections({ countryCode }) {
   const { t, language } = useLocale();
   const navigation = useNavigation();
+  const { refetch } = useCountryContentQuery();
   const links = useAppLinks(countryCode);
   const kinds = APP_LINK_KINDS.filter((kind) => links.some((link) => link.kind === kind));
 
@@ -34,7 +36,7 @@ function AppLinkSections({ countryCode }) {
     );
   }
   return (
-    <>
+    <ScreenScrollView onRefresh={refetch}>
       <LinearGradient colors={gradients.lavender} style={styles.introduction}>
         <Column gap="xs" flex={1}>
           <AppText variant="subheading">
@@ -57,7 +59,7 @@ function AppLinkSections({ countryCode }) {
         </Fragment>
       ))}
       <Notice tone="neutral" message={t('appLinks.unconfirmedNotice')} />
-    </>
+    </ScreenScrollView>
   );
 }
 

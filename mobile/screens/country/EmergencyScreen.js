@@ -6,11 +6,21 @@ import EmergencyContactList from '../../components/country/EmergencyContactList.
 import EmergencyPhrases from '../../components/country/EmergencyPhrases.js';
 import MissionCard from '../../components/country/MissionCard.js';
 import PositionCard from '../../components/country/PositionCard.js';
-import Notice from '../../components/ui/Notice.js';
+import SectionScrollView from '../../components/country/SectionScrollView.js';
 import SectionHeader from '../../components/ui/SectionHeader.js';
 import Tag from '../../components/ui/Tag.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { usePosition } from '../../hooks/usePosition.js';
+import { useTripStatus } from '../../services/tripService.js';
+
+function CallSection({ country }) {
+  return (
+    <>
+      <EmergencyContactList contacts={country.emergency} buttonVariant="danger" />
+      <PositionCard />
+    </>
+  );
+}
 
 function ConsularSection({ country }) {
   const { t } = useLocale();
@@ -29,23 +39,39 @@ function ConsularSection({ country }) {
   );
 }
 
-export default function EmergencyScreen() {
+function PhraseSection({ country }) {
   const { t } = useLocale();
   return (
-    <CountryScreen title={t('emergency.title')}>
+    <>
+      <SectionHeader title={t('emergency.showTitle')} />
+      <EmergencyPhrases countryCode={country.code} />
+      <AccommodationCard countryCode={country.code} />
+    </>
+  );
+}
+
+/** During a trip it opens on the destination, whichever country Home shows. */
+export default function EmergencyScreen() {
+  const { t } = useLocale();
+  const { phase, trip } = useTripStatus() ?? {};
+  const tripCountryCode = phase === 'staying' ? trip.destination : null;
+  const createSection = (value, content) => ({
+    value,
+    label: t(`emergency.tabs.${value}`),
+    content,
+  });
+
+  return (
+    <CountryScreen title={t('emergency.title')} defaultCode={tripCountryCode}>
       {(country) => (
-        <>
-          {country.emergency.length > 0 ? (
-            <EmergencyContactList contacts={country.emergency} buttonVariant="danger" />
-          ) : (
-            <Notice message={t('emergency.noNumbers')} />
-          )}
-          <PositionCard />
-          {country.code !== 'KR' && <ConsularSection country={country} />}
-          <SectionHeader title={t('emergency.showTitle')} />
-          <EmergencyPhrases countryCode={country.code} />
-          <AccommodationCard countryCode={country.code} />
-        </>
+        <SectionScrollView
+          sections={[
+            createSection('call', <CallSection country={country} />),
+            country.code !== 'KR' &&
+              createSection('consular', <ConsularSection country={country} />),
+            createSection('phrases', <PhraseSection country={country} />),
+          ]}
+        />
       )}
     </CountryScreen>
   );
