@@ -1,5 +1,6 @@
 import { THAILAND } from '@majung/common/content/countries/thailand.js';
 import { THAILAND_DECLARATION } from '@majung/common/content/declarations/thailand.js';
+import { QUERY_STATES } from '../states.js';
 
 const findText = (app, text) =>
   app.page.getByText(text, { exact: true }).filter({ visible: true }).last();
@@ -7,6 +8,7 @@ const findText = (app, text) =>
 /** A step's `text` is a message key, or a `{ ko, en }` text from the content. */
 const resolveText = (app, text) => (typeof text === 'string' ? app.t(text) : text[app.language]);
 const pressText = (text) => (app) => findText(app, resolveText(app, text)).click();
+const pressTab = (key) => (app) => app.pressControl(app.t(key), 'tab');
 const scrollToText = (text) => (app) =>
   findText(app, resolveText(app, text)).evaluate((element) => {
     element.style.scrollMarginTop = '28px';
@@ -18,6 +20,10 @@ function runSteps(...steps) {
     for (const runStep of steps) await runStep(app);
   };
 }
+
+// Only a country that is not bundled, such as the demo data's Cambodia, waits for the server.
+const UNBUNDLED_COUNTRY_STATES = ['loading', 'error'];
+const ADMIN_STATES = [...QUERY_STATES, 'guest'];
 
 const countryInfo = { route: 'CountryInfo', link: '/countries/TH' };
 const emergency = { route: 'Emergency', link: '/emergency' };
@@ -39,38 +45,47 @@ const openQuestion = runSteps(openFormTab, openPart('questions'), pressText(sexQ
 export default {
   name: 'country',
   seeds: ['countries'],
+  // AdminRecordItems opens only from an overview that has already loaded its record.
+  unreachableStates: { AdminRecordItems: ['loading', 'error'] },
   scenarios: [
-    { ...countryInfo, name: 'info' },
+    { ...countryInfo, name: 'info', state: 'offline' },
     {
       ...countryInfo,
       name: 'info-power',
       link: '/countries/LA',
       settings: { homeCountry: 'US' },
-      prepareScreen: scrollToText('countryInfo.power.title'),
+      prepareScreen: pressTab('countryInfo.tabs.power'),
     },
     {
       ...countryInfo,
       name: 'info-attractions',
-      prepareScreen: scrollToText('countryInfo.attractions'),
+      prepareScreen: pressTab('countryInfo.tabs.attractions'),
     },
     {
       ...countryInfo,
       name: 'info-unknown-nationality',
       link: '/countries/KH',
       settings: { homeCountry: 'VC' },
+      otherStates: UNBUNDLED_COUNTRY_STATES,
     },
     { ...countryInfo, name: 'info-missing', link: '/countries/FR' },
-    { name: 'app-links', route: 'AppLinks', link: '/countries/TH/apps' },
-    { name: 'app-links-empty', route: 'AppLinks', link: '/countries/KH/apps' },
+    { name: 'app-links', route: 'AppLinks', link: '/countries/TH/apps', state: 'offline' },
+    {
+      name: 'app-links-empty',
+      route: 'AppLinks',
+      link: '/countries/KH/apps',
+      otherStates: UNBUNDLED_COUNTRY_STATES,
+    },
     { ...emergency, name: 'emergency', state: 'offline' },
     { ...emergency, name: 'emergency-disputed', settings: { currentCountry: 'LA' } },
     {
       ...emergency,
       name: 'emergency-location-denied',
+      state: 'denied',
       conditions: { locationPermission: 'denied' },
       prepareScreen: scrollToText('emergency.position.title'),
     },
-    { ...emergency, name: 'emergency-phrases', prepareScreen: scrollToText('emergency.showTitle') },
+    { ...emergency, name: 'emergency-phrases', prepareScreen: pressTab('emergency.tabs.phrases') },
     {
       ...emergency,
       name: 'emergency-korea',
@@ -82,6 +97,12 @@ export default {
       name: 'emergency-source-sheet',
       prepareScreen: (app) => app.pressControl(app.t('verification.sourceTitle')),
     },
+    {
+      ...emergency,
+      name: 'emergency-added-country',
+      link: '/emergency?id=KH',
+      otherStates: UNBUNDLED_COUNTRY_STATES,
+    },
     { ...placeMap, name: 'map' },
     {
       ...placeMap,
@@ -90,10 +111,8 @@ export default {
       prepareScreen: pressText('countryInfo.missions.showArea'),
     },
     { ...placeMap, name: 'map-without-key', conditions: { hasMapKey: false } },
-    { ...adminCountries, name: 'admin-countries' },
-    { ...adminCountries, name: 'admin-countries-loading', state: 'loading' },
-    { ...adminCountries, name: 'admin-countries-error', state: 'error' },
-    { ...adminCountry, name: 'admin-country' },
+    { ...adminCountries, name: 'admin-countries', otherStates: ADMIN_STATES },
+    { ...adminCountry, name: 'admin-country', otherStates: ['loading', 'error', 'guest'] },
     {
       ...adminCountry,
       name: 'admin-declaration-offline',
@@ -112,7 +131,13 @@ export default {
       name: 'admin-questions',
       prepareScreen: runSteps(openFormTab, openPart('questions')),
     },
-    { name: 'admin-app-links', route: 'AdminAppLinks', link: '/admin/app-links', user: 'admin' },
+    {
+      name: 'admin-app-links',
+      route: 'AdminAppLinks',
+      link: '/admin/app-links',
+      user: 'admin',
+      otherStates: ADMIN_STATES,
+    },
     { ...adminForm, name: 'editor-power', prepareScreen: openPart('power') },
     { ...adminForm, name: 'editor-time', prepareScreen: openPart('time') },
     {

@@ -51,6 +51,7 @@ const SAMPLE_SCENARIOS = [
   {
     name: 'checklist-notifications-denied',
     route: 'EntryPrep',
+    state: 'denied',
     conditions: { notificationPermission: 'denied' },
     prepareScreen: (app) => scrollToText(app, app.t('checklist.notificationsDenied')),
   },
@@ -64,8 +65,21 @@ const SAMPLE_SCENARIOS = [
   {
     name: 'home-stay',
     route: 'Home',
+    settings: { currentCountry: 'LA' },
     sample: { daysUntilArrival: -12 },
     prepareScreen: createPressStep('common.back'),
+  },
+  {
+    name: 'emergency-during-trip',
+    route: 'Emergency',
+    link: '/emergency',
+    settings: { currentCountry: 'LA' },
+    sample: { daysUntilArrival: -12 },
+  },
+  {
+    name: 'passport-form-filled',
+    route: 'PassportForm',
+    prepareScreen: (app) => app.pressControl(/^KIM MINJI/),
   },
   { name: 'trip-form', route: 'TripForm', link: '/entry/trip' },
   { name: 'form', route: 'Declaration', link: '/entry/forms/TH', prepareScreen: autofillForm },
@@ -103,6 +117,16 @@ const SAMPLE_SCENARIOS = [
     prepareScreen: (app) => scrollToText(app, app.t('filing.markFiled')),
   },
   { name: 'confirmation-empty', route: 'FilingConfirmation', prepareScreen: markFiled },
+  {
+    name: 'confirmation-photos-denied',
+    route: 'FilingConfirmation',
+    state: 'denied',
+    conditions: { photoPermission: 'denied' },
+    async prepareScreen(app) {
+      await markFiled(app);
+      await app.pressControl(app.t('filing.addImage'));
+    },
+  },
   { name: 'confirmation', route: 'FilingConfirmation', prepareScreen: addConfirmationImage },
 ];
 

@@ -1,5 +1,6 @@
 import { DESTINATION_CITIES } from '@majung/common/content/cities.js';
 import { DAY_MS } from '@majung/common/rules/dates.js';
+import { QUERY_STATES } from '../states.js';
 
 const HOME = { route: 'Home', link: '/' };
 const EXCHANGE = { route: 'Exchange', link: '/exchange' };
@@ -9,10 +10,6 @@ const STALE = { state: 'offline', conditions: { clockOffsetMs: 2 * DAY_MS } };
 
 const pressLabel = (key) => (app) => app.pressControl(app.t(key));
 const enterAmount = (text) => (app) => app.enterText(app.t('exchange.amount'), text);
-
-function listFailureStates(name, scenario) {
-  return ['loading', 'error'].map((state) => ({ ...scenario, name: `${name}-${state}`, state }));
-}
 
 /** Opens `link` with an empty cache, as on a server without data at `apiPath`. */
 function openWithoutData(link, apiPath) {
@@ -35,7 +32,7 @@ export default {
   name: 'home',
   seeds: ['feeds', 'ads'],
   scenarios: [
-    { ...HOME, name: 'home', user: 'traveler' },
+    { ...HOME, name: 'home', user: 'traveler', otherStates: ['loading', 'error'] },
     { ...HOME, name: 'home-guest', settings: { homeCountry: 'CA', currentCountry: 'VN' } },
     {
       ...HOME,
@@ -47,9 +44,8 @@ export default {
         }),
     },
     { ...HOME, ...STALE, name: 'home-stale' },
-    ...listFailureStates('home', HOME),
 
-    { ...EXCHANGE, name: 'exchange' },
+    { ...EXCHANGE, name: 'exchange', otherStates: ['loading', 'error'] },
     { ...EXCHANGE, ...STALE, name: 'exchange-stale' },
     {
       ...EXCHANGE,
@@ -66,9 +62,8 @@ export default {
       prepareScreen: (app) => app.pressControl(`${app.t('exchange.base')}, USD`),
     },
     { ...EXCHANGE, name: 'exchange-empty', prepareScreen: openWithoutData('/exchange', '/rates') },
-    ...listFailureStates('exchange', EXCHANGE),
 
-    { ...WEATHER, name: 'weather' },
+    { ...WEATHER, name: 'weather', otherStates: ['loading', 'error'] },
     {
       ...WEATHER,
       ...STALE,
@@ -101,16 +96,14 @@ export default {
       prepareScreen: (app) => app.pressControl(new RegExp(app.t('weather.yourCities'))),
     },
     { ...WEATHER, name: 'weather-empty', prepareScreen: openWithoutData('/weather', '/weather') },
-    ...listFailureStates('weather', WEATHER),
 
-    { ...FEEDS, name: 'feeds' },
+    { ...FEEDS, name: 'feeds', otherStates: [...QUERY_STATES, 'guest'] },
     {
       ...FEEDS,
       name: 'feed-form',
       route: 'AdminFeedForm',
       prepareScreen: pressLabel('common.edit'),
     },
-    ...listFailureStates('feeds', FEEDS),
     // This scenario breaks the group's feeds, so it comes last.
     {
       ...FEEDS,
