@@ -13,14 +13,13 @@ import { describeError } from '../../utils/errorMessages.js';
 import { showToast } from '../../utils/toasts.js';
 import AddMediaTile from '../media/AddMediaTile.js';
 import MediaTile from '../media/MediaTile.js';
-import AppText from '../ui/AppText.js';
 import Column from '../ui/Column.js';
 import HorizontalScroller from '../ui/HorizontalScroller.js';
 import LabeledField from '../ui/LabeledField.js';
 import PermissionNotice from '../ui/PermissionNotice.js';
-import Row from '../ui/Row.js';
 import Tag from '../ui/Tag.js';
 import DraftFilePreview from './DraftFilePreview.js';
+import MediaPrompt from './MediaPrompt.js';
 
 /** The photos or the video of a draft. `isBusy` is set while picked files are being copied. */
 export default function DraftFilesField({ value: files, error, isBusy, onChange, onBusyChange }) {
@@ -63,16 +62,6 @@ export default function DraftFilesField({ value: files, error, isBusy, onChange,
     deleteDraftFiles(device, [file]);
   }
 
-  const addTile = (
-    <AddMediaTile
-      label={t('media.addPhotosOrVideo')}
-      count={files.length}
-      maxCount={maxCount}
-      isBusy={isBusy}
-      style={styles.addTile}
-      onPress={handleAddPress}
-    />
-  );
   const renderFile = (file, index) => (
     <MediaTile
       key={file.path}
@@ -101,19 +90,20 @@ export default function DraftFilesField({ value: files, error, isBusy, onChange,
       <Column>
         {files.length > 0 ? (
           <HorizontalScroller>
-            {addTile}
+            {files.length < maxCount && (
+              <AddMediaTile
+                label={t('media.addPhotosOrVideo')}
+                count={files.length}
+                maxCount={maxCount}
+                isBusy={isBusy}
+                style={styles.addTile}
+                onPress={handleAddPress}
+              />
+            )}
             {files.map(renderFile)}
           </HorizontalScroller>
         ) : (
-          <Row gap="lg">
-            {addTile}
-            <Column gap="xxs" flex={1}>
-              <AppText variant="subheading">{t('newPost.mediaPrompt')}</AppText>
-              <AppText variant="caption" color="textSecondary">
-                {t('newPost.mediaLimits')}
-              </AppText>
-            </Column>
-          </Row>
+          <MediaPrompt isBusy={isBusy} onPress={handleAddPress} />
         )}
         {isPermissionDenied && <PermissionNotice message={t('media.permissionDenied')} />}
       </Column>

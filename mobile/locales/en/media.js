@@ -17,8 +17,7 @@ export default {
   newPost: {
     title: 'New post',
     guestReason: 'Share your photos and videos with other travelers.',
-    mediaPrompt: 'What did you find?',
-    mediaLimits: 'Add up to 10 photos, or one video of up to 60 seconds.',
+    mediaLimits: 'Up to 10 photos, or one video of up to 60 seconds',
     stillImporting: 'One moment. Your files are still being added.',
     videoSeconds: '{{count}} s',
     caption: 'Caption',

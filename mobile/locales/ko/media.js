@@ -5,7 +5,7 @@ export default {
     removePhoto: '{{number}}번째 사진 빼기',
     removeVideo: '동영상 빼기',
     photoPosition: '사진 {{total}}장 중 {{number}}번째',
-    permissionDenied: '고른 사진을 추가하려면 사진 접근 권한이 필요해요.',
+    permissionDenied: '사진을 추가하려면 앨범 접근 권한이 필요해요.',
     selectionTrimmed: '추가할 수 있는 개수를 넘어서 일부는 뺐어요.',
   },
   avatar: {
@@ -17,8 +17,7 @@ export default {
   newPost: {
     title: '새 게시물',
     guestReason: '사진과 동영상을 다른 여행자들과 나눠 보세요.',
-    mediaPrompt: '어떤 곳을 발견했나요?',
-    mediaLimits: '사진은 10장까지, 동영상은 60초 이내로 1개 올릴 수 있어요.',
+    mediaLimits: '사진 최대 10장 또는 60초 이내 동영상 1개',
     stillImporting: '파일을 담는 중이에요. 잠시만 기다려 주세요.',
     videoSeconds: '{{count}}초',
     caption: '내용',
@@ -42,7 +41,7 @@ export default {
     fromMap: '지도에서 골랐어요',
     name: '장소 이름',
     namePlaceholder: '이곳의 이름을 적어 주세요',
-    confirm: '이 장소로 하기',
+    confirm: '이 장소 선택',
   },
   revealDate: {
     question: '위치를 언제부터 공개할까요?',
