@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useOutboxEntries } from '../../services/chatOutboxService.js';
-import { spacing } from '../../theme/index.js';
+import { radii, spacing } from '../../theme/index.js';
 import { getMessagePreview, getThreadName } from '../../utils/chatLabels.js';
+import MediaImage from '../media/MediaImage.js';
 import AppText from '../ui/AppText.js';
 import Avatar from '../ui/Avatar.js';
 import Column from '../ui/Column.js';
@@ -16,21 +17,32 @@ import UnsentIcon from './UnsentIcon.js';
 
 const AVATAR_SIZE = 52;
 
+function ThreadAvatar({ thread: { isGroup, counterpart, subject } }) {
+  if (!isGroup) return <Avatar user={counterpart} size={AVATAR_SIZE} />;
+  if (subject?.photo) return <MediaImage media={subject.photo} style={styles.groupPhoto} />;
+  return <IllustratedAvatar illustration="handshake" size={AVATAR_SIZE} />;
+}
+
+/** In a group, a stored message's preview starts with its sender. */
+function formatPreview(t, message, isGroup) {
+  if (!message) return t('chat.noMessages');
+  const preview = getMessagePreview(t, message);
+  return isGroup && message.sender ? `${message.sender.displayName}: ${preview}` : preview;
+}
+
 export default function ThreadRow({ thread, now }) {
   const { t, formatAge } = useLocale();
   const navigation = useNavigation();
   const unsentMessage = useOutboxEntries(thread.id).at(-1);
-  const latestMessage = unsentMessage ?? thread.lastMessage;
   const isUnread = thread.unreadCount > 0;
+  const subtitle = thread.isGroup
+    ? t('chat.groupSummary', { count: thread.memberIds.length })
+    : thread.subject?.title;
 
   return (
     <Touchable onPress={() => navigation.navigate('Conversation', { id: thread.id })}>
       <Row gap="md" style={styles.row}>
-        {thread.isGroup ? (
-          <IllustratedAvatar illustration="busts-in-silhouette" size={AVATAR_SIZE} />
-        ) : (
-          <Avatar user={thread.counterpart} size={AVATAR_SIZE} />
-        )}
+        <ThreadAvatar thread={thread} />
         <Column gap="xxs" flex={1}>
           <Row>
             <AppText variant="subheading" numberOfLines={1} style={styles.text}>
@@ -40,9 +52,9 @@ export default function ThreadRow({ thread, now }) {
               {formatAge(thread.updatedAt, now)}
             </AppText>
           </Row>
-          {!thread.isGroup && thread.subject && (
+          {Boolean(subtitle) && (
             <AppText variant="caption" color="primaryText" numberOfLines={1}>
-              {thread.subject.title}
+              {subtitle}
             </AppText>
           )}
           <Row gap="xs">
@@ -53,12 +65,12 @@ export default function ThreadRow({ thread, now }) {
               numberOfLines={1}
               style={styles.text}
             >
-              {latestMessage ? getMessagePreview(t, latestMessage) : t('chat.noMessages')}
+              {formatPreview(t, unsentMessage ?? thread.lastMessage, thread.isGroup)}
             </AppText>
             <CountBadge count={thread.unreadCount} />
           </Row>
         </Column>
-        <ThreadSubjectThumbnail thread={thread} />
+        {!thread.isGroup && <ThreadSubjectThumbnail thread={thread} />}
       </Row>
     </Touchable>
   );
@@ -66,5 +78,6 @@ export default function ThreadRow({ thread, now }) {
 
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.card },
+  groupPhoto: { width: AVATAR_SIZE, height: AVATAR_SIZE, borderRadius: radii.pill },
   text: { flex: 1 },
 });

@@ -25,6 +25,8 @@ export default {
     noMessages: 'No messages yet',
     deletedUser: 'Deleted user',
     groupChat: 'Group chat',
+    groupSummary_one: 'Group chat · 1 person',
+    groupSummary_other: 'Group chat · {{count}} people',
     subjectUnavailable: 'This listing or store is no longer available.',
     messageUnavailable: 'This message isn’t available.',
     today: 'Today',

@@ -25,6 +25,7 @@ export default {
     noMessages: '아직 메시지가 없어요',
     deletedUser: '탈퇴한 사용자',
     groupChat: '단체 채팅',
+    groupSummary: '단체 채팅 · {{count}}명',
     subjectUnavailable: '연결된 글이나 가게를 더 이상 볼 수 없어요.',
     messageUnavailable: '볼 수 없는 메시지예요.',
     today: '오늘',

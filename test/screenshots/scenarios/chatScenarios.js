@@ -89,6 +89,7 @@ export default {
       route: 'Chats',
       user: createUser,
       async link(scenarioContext) {
+        await seedGroupChat(scenarioContext);
         await seedChat(scenarioContext, Array(100).fill(LONG_NAME));
         return '/threads';
       },
