@@ -22,9 +22,10 @@ export default function PublicProfileScreen({ navigation, route }) {
   const query = usePublicProfile(id);
   const isOwn = useAccountId() === id;
   const menuSheet = useDisclosure();
-  const [selectedTab, setSelectedTab] = useState(
-    route.params.tab === 'listings' ? 'listings' : 'posts',
-  );
+  const [chosenTab, setChosenTab] = useState(route.params.tab === 'listings' ? 'listings' : null);
+  const hasOnlyListings = query.data?.postCount === 0 && query.data.listingCount > 0;
+  const selectedTab = chosenTab ?? (hasOnlyListings ? 'listings' : 'posts');
+  const hasMenu = query.data && query.error?.code !== 'NOT_FOUND' && !isOwn;
   const tabs = Object.keys(COMPONENT_BY_TAB).map((value) => ({
     value,
     label: t(`profile.${value}`),
@@ -34,7 +35,7 @@ export default function PublicProfileScreen({ navigation, route }) {
   return (
     <Screen
       title={t('profile.title')}
-      headerActions={query.data && !isOwn && <HeaderMenuButton onPress={menuSheet.open} />}
+      headerActions={hasMenu && <HeaderMenuButton onPress={menuSheet.open} />}
     >
       <QueryState
         query={query}
@@ -45,7 +46,7 @@ export default function PublicProfileScreen({ navigation, route }) {
         {(profile) => (
           <>
             <PublicProfileHeader profile={profile} isOwn={isOwn} />
-            <UnderlineTabs tabs={tabs} value={selectedTab} onChange={setSelectedTab} />
+            <UnderlineTabs tabs={tabs} value={selectedTab} onChange={setChosenTab} />
             <TabContent userId={id} />
             {menuSheet.isOpen && (
               <ContentMenuSheet
