@@ -10,7 +10,7 @@ const HIT_SLOP = (sizes.touchTarget - sizes.chip) / 2;
 const PALETTES = {
   default: { background: 'surface', border: 'border', foreground: 'text' },
   defaultSelected: { background: 'primaryDark', border: 'primaryDark', foreground: 'onDark' },
-  overlay: { background: 'translucentDark', border: 'transparent', foreground: 'onDark' },
+  overlay: { background: 'translucentDark', border: 'translucentFaint', foreground: 'onDark' },
   overlaySelected: { background: 'surface', border: 'surface', foreground: 'text' },
 };
 
