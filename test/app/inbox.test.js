@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { createComment, publishPost } from '../support/postFixtures.js';
 import { setUpAppTestServer } from './support/appTestServer.js';
 import { launchChatApp, openConversation, sendText } from './support/chatSteps.js';
 import { pressControl } from './support/userActions.js';
@@ -6,15 +7,11 @@ import { pressControl } from './support/userActions.js';
 const server = setUpAppTestServer();
 const WITH_PERMISSION = { conditions: { notificationPermission: 'granted' } };
 
-async function createInboxEntry(notification) {
+async function createEntryOfUnknownKind(user) {
   const { notifyUser } = await global.nodeRealm.importModule(
     'backend/services/notificationService.js',
   );
-  await notifyUser(server.database, server.context, {
-    kind: 'fromNewerServer',
-    link: '/me/notifications',
-    ...notification,
-  });
+  await notifyUser(server.database, server.context, { userId: user.id, kind: 'fromNewerServer' });
 }
 
 const listLocalNotifications = (app) => app.simulator.getState().notifications;
@@ -76,18 +73,18 @@ test('the notification permission is requested after the first sent message', as
 
 test('opening the inbox clears its badge', async () => {
   const { user } = await launchChatApp(server);
-  await createInboxEntry({ userId: user.id });
+  await createEntryOfUnknownKind(user);
   await pressControl('Inbox, 1 unread');
   await screen.findByText('News from Majung');
   await pressControl('Back');
   expect(await screen.findByRole('button', { name: 'Inbox' })).toBeVisible();
 });
 
-test('an inbox entry opens its target', async () => {
-  const { user } = await launchChatApp(server, { link: '/inbox' });
-  await createInboxEntry({ userId: user.id });
-  await pressControl(/News from Majung/);
-  expect(await screen.findByText('On this phone')).toBeVisible();
+test("a comment's inbox entry opens the post's comments", async () => {
+  const { user, partner } = await launchChatApp(server, { link: '/inbox' });
+  await createComment(partner, await publishPost(server, user), 'Which pier?');
+  await pressControl(/Which pier/);
+  expect(await screen.findByLabelText('Add a comment')).toBeVisible();
 });
 
 test('the e-mail for unread chats can be turned off', async () => {
