@@ -1,11 +1,10 @@
 import { requireRecord } from '@majung/common/ApiError.js';
+import { sortMenuItemsByIds } from '@majung/common/rules/stores/menu.js';
 import {
   createMenuItemFormSchema,
   MAX_MENU_ITEM_COUNT,
 } from '@majung/common/schemas/businessSchemas.js';
 import { parseInput } from '@majung/common/schemas/parseInput.js';
-import intersection from 'lodash-es/intersection.js';
-import union from 'lodash-es/union.js';
 import { refreshSearchColumns } from '../models/businessModel.js';
 import { toSinglePage } from '../models/fragments/pagination.js';
 import * as menuItemModel from '../models/menuItemModel.js';
@@ -92,10 +91,8 @@ export async function updateMenuItem({ viewer, params: { id }, body: fields }, c
 export async function sortMenuItems({ viewer, params, body: { menuItemIds } }, context) {
   await context.database.transaction(async (transaction) => {
     await businessService.lockOwnBusiness(transaction, params.id, viewer);
-    const currentIds = (await menuItemModel.listMenuItems(transaction, params.id)).map(
-      ({ id }) => id,
-    );
-    const sortedIds = union(intersection(menuItemIds, currentIds), currentIds);
+    const menuItems = await menuItemModel.listMenuItems(transaction, params.id);
+    const sortedIds = sortMenuItemsByIds(menuItems, menuItemIds).map(({ id }) => id);
     await menuItemModel.updateSortIndexes(transaction, sortedIds);
   });
   return listMenuItems({ viewer, params }, context);

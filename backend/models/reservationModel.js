@@ -19,9 +19,10 @@ export function findReservationByClientId(database, { userId, clientId }) {
 }
 
 /** `conditions` is `{ userId }` or `{ businessId }`. Upcoming ones come soonest first, others latest. */
-export function listReservations(database, conditions, { group, now, ...page }) {
+export function listReservations(database, conditions, { group, status, now, ...page }) {
   const selection = selectStoreRequests(database, 'reservations').where(conditions);
   if (group) selection.whereRaw(SQL_BY_GROUP[group], [new Date(now - ARRIVAL_GRACE_MS)]);
+  if (status) selection.where('reservations.status', status);
   const keyset = createTimeKeyset('at', group === 'upcoming' ? 'ASC' : 'DESC');
   return queryPage(database, keyset, selection, page);
 }

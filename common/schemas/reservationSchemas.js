@@ -25,13 +25,16 @@ export const reservationCreationSchema = reservationFormSchema.extend({
   businessId: idSchema,
 });
 
+const reservationStatusSchema = z.enum(Object.keys(RESERVATION_TRANSITIONS));
+
 export const reservationUpdateSchema = z.object({
-  status: z.enum(Object.keys(RESERVATION_TRANSITIONS)),
+  status: reservationStatusSchema,
   statusReason: z.enum(RESERVATION_REFUSAL_REASONS).optional(),
   statusNote: allowBlank(createTextSchema({ max: 200 })),
 });
 
 export const reservationListQuerySchema = pageQuerySchema.extend({
   group: z.enum(RESERVATION_GROUPS).optional(),
+  status: reservationStatusSchema.optional(),
 });
 export const slotQuerySchema = z.object({ date: dateSchema });

@@ -20,11 +20,12 @@ export function useOrderQueue(businessId, group) {
   });
 }
 
-export function useReservationQueue(businessId, group) {
+/** `query` holds a `group` and, optionally, a `status`. */
+export function useReservationQueue(businessId, query) {
   return usePagedQuery({
-    queryKey: [...RESERVATIONS_KEY, 'queue', businessId, group],
+    queryKey: [...RESERVATIONS_KEY, 'queue', businessId, query],
     path: `/businesses/${businessId}/reservations`,
-    query: { group },
+    query,
     ...LIVE_OPTIONS,
   });
 }

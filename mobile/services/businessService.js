@@ -4,7 +4,7 @@ import { useIsSignedIn } from '../state/storeHooks.js';
 import { useApiMutation, useApiQuery, usePagedQuery } from './apiHooks.js';
 import { ALL_QUERIES_KEY, updateCachedRecord } from './queryCache.js';
 import { ACCOUNT_KEY } from './signInService.js';
-import { BUSINESSES_KEY } from './storeService.js';
+import { buildMenuKey, BUSINESSES_KEY } from './storeService.js';
 
 const CHANGE_OPTIONS = { invalidatedKeys: [BUSINESSES_KEY], isErrorHandled: true };
 
@@ -93,6 +93,21 @@ export function useMenuItemSave({ businessId, id }, options) {
 export function useMenuItemDeletion(id) {
   return useApiMutation({
     sendRequest: (apiClient) => apiClient.delete(`/menu-items/${id}`),
+    ...CHANGE_OPTIONS,
+  });
+}
+
+/** The response replaces the cached menu, so that the editor shows the new order at once. */
+export function useMenuSort(businessId) {
+  const queryClient = useQueryClient();
+  return useApiMutation({
+    sendRequest: (apiClient, body) =>
+      apiClient.put(`/businesses/${businessId}/menu-sort-order`, { body }),
+    onSuccess: (page) =>
+      queryClient.setQueriesData(
+        { queryKey: buildMenuKey(businessId) },
+        { pages: [page], pageParams: [null] },
+      ),
     ...CHANGE_OPTIONS,
   });
 }

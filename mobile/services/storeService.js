@@ -4,6 +4,7 @@ import { useSettings } from '../state/settingsStore.js';
 import { useApiQuery, usePagedQuery } from './apiHooks.js';
 
 export const BUSINESSES_KEY = ['businesses'];
+export const buildMenuKey = (businessId) => [...BUSINESSES_KEY, 'menu', businessId];
 
 // About 11 m, so that GPS noise does not refetch the list.
 const POSITION_DECIMAL_COUNT = 4;
@@ -51,7 +52,7 @@ export function useBusiness(id) {
 
 export function useMenuItems(businessId) {
   return usePagedQuery({
-    queryKey: [...BUSINESSES_KEY, 'menu', businessId],
+    queryKey: buildMenuKey(businessId),
     path: `/businesses/${businessId}/menu-items`,
   });
 }

@@ -1,3 +1,4 @@
+import { addDays } from '@majung/common/rules/dates.js';
 import { formatPrice } from '@majung/common/rules/money.js';
 import { BUSINESS_SERVICES } from '@majung/common/schemas/businessSchemas.js';
 import { joinLabels } from './joinLabels.js';
@@ -24,6 +25,12 @@ export function getOrderStage({ mode, status }) {
 
 export function describeOrderItem({ qty, name }) {
   return `${qty}\u00a0×\u00a0${name}`;
+}
+
+/** Returns "Today" or "Tomorrow" for `date`, or null for any other date. */
+export function findRelativeDayName(t, date, today) {
+  if (date === today) return t('reservations.today');
+  return date === addDays(today, 1) ? t('reservations.tomorrow') : null;
 }
 
 export function listServiceLabels(t, offers) {

@@ -110,6 +110,22 @@ test('the sold-out switch makes a dish unavailable', async () => {
   );
 });
 
+test('a menu is saved with its moved sections and dishes', async () => {
+  const store = await stores.createStore(server, { dish: { section: 'Mains' } });
+  await stores.createMenuItem(store, { name: 'Bibimbap', section: 'Mains' });
+  await stores.createMenuItem(store, { name: 'Barley tea', section: 'Drinks' });
+  await launchApp(server, { user: store.owner, link: `/business/${store.business.id}?tab=menu` });
+  for (const name of ['Arrange', 'Move Drinks up', 'Move Kimchi stew down', 'Save'])
+    await pressControl(name);
+  await waitFor(async () =>
+    expect((await fetchMenuItems(store)).map(({ name }) => name)).toEqual([
+      'Barley tea',
+      'Bibimbap',
+      'Kimchi stew',
+    ]),
+  );
+});
+
 test('a new promotion runs from today', async () => {
   const store = await launchWithStore('?tab=promotions');
   await pressControl('New promotion');

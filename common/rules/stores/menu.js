@@ -1,3 +1,5 @@
+const MAX_SUGGESTION_COUNT = 3;
+
 /**
  * Returns `{ section, menuItems }` for each section, in the order of its first dish. Dishes without
  * a section come last, under null.
@@ -10,6 +12,18 @@ export function groupMenuBySection(menuItems) {
       menuItems: menuItems.filter((item) => item.section === section),
     }))
     .filter((group) => group.menuItems.length > 0);
+}
+
+/** Returns `groups`, from `groupMenuBySection`, as the ids that sort the whole menu. */
+export function listMenuItemIds(groups) {
+  return groups.flatMap(({ menuItems }) => menuItems.map(({ id }) => id));
+}
+
+/** Returns `menuItems` in the order of `menuItemIds`. Dishes that it omits come last. */
+export function sortMenuItemsByIds(menuItems, menuItemIds) {
+  const indexById = new Map(menuItemIds.map((id, index) => [id, index]));
+  const getIndex = ({ id }) => indexById.get(id) ?? menuItemIds.length;
+  return [...menuItems].sort((a, b) => getIndex(a) - getIndex(b));
 }
 
 /**
@@ -29,4 +43,15 @@ export function reconcileCartItems(items, menuItems) {
       previousPrice: price === item.price ? null : item.price,
     };
   });
+}
+
+/** Returns available dishes that the cart's `items` lack, those of other sections first. */
+export function listCartSuggestions(items, menuItems) {
+  const isInCart = ({ id }) => items.some(({ menuItemId }) => menuItemId === id);
+  const cartSections = new Set(menuItems.filter(isInCart).map(({ section }) => section));
+  const candidates = menuItems.filter((menuItem) => menuItem.available && !isInCart(menuItem));
+  return [
+    ...candidates.filter(({ section }) => !cartSections.has(section)),
+    ...candidates.filter(({ section }) => cartSections.has(section)),
+  ].slice(0, MAX_SUGGESTION_COUNT);
 }

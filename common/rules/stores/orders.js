@@ -1,5 +1,6 @@
 import Big from 'big.js';
 import { ApiError } from '../../ApiError.js';
+import { MINUTE_MS } from '../dates.js';
 import { getDistanceKm } from '../geo.js';
 import { formatPrice, roundAmount } from '../money.js';
 import { getOpeningStatus } from './openingHours.js';
@@ -16,6 +17,16 @@ export function formatOrderNumber(sequenceNumber) {
   const index = sequenceNumber - 1;
   const letterIndex = Math.floor(index / ORDER_NUMBERS_PER_LETTER) % ORDER_NUMBER_LETTERS.length;
   return `${ORDER_NUMBER_LETTERS[letterIndex]}-${(index % ORDER_NUMBERS_PER_LETTER) + 1}`;
+}
+
+/** Returns the minutes until a placed order is rejected: at least 1, as the job runs each minute. */
+export function countMinutesToAnswer({ createdAt }, now) {
+  const ageMinutes = Math.floor((now - new Date(createdAt)) / MINUTE_MS);
+  return Math.max(ORDER_ANSWER_TIMEOUT_MINUTES - ageMinutes, 1);
+}
+
+export function offersOrders({ offers }) {
+  return offers.takeout || offers.delivery;
 }
 
 export function computeLineTotal({ price, qty }) {

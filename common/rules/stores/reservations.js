@@ -67,3 +67,16 @@ export function canCustomerCancel(reservation, now) {
 export function isReservationUpcoming({ status, at }, now) {
   return ['requested', 'confirmed'].includes(status) && now - new Date(at) <= ARRIVAL_GRACE_MS;
 }
+
+/** Returns `{ date, reservations, guestCount }` for each date at the store, in the given order. */
+export function groupReservationsByDate(reservations) {
+  const groupByDate = new Map();
+  for (const reservation of reservations) {
+    const date = getZonedDate(reservation.at, reservation.timeZone);
+    if (!groupByDate.has(date)) groupByDate.set(date, { date, reservations: [], guestCount: 0 });
+    const group = groupByDate.get(date);
+    group.reservations.push(reservation);
+    group.guestCount += reservation.partySize;
+  }
+  return [...groupByDate.values()];
+}

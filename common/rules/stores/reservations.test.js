@@ -7,6 +7,7 @@ import { getZonedDateTime, getZonedInstant } from '../timeZones.js';
 import { formatMinuteOfDay } from './openingHours.js';
 import {
   findReservationTimeRefusal,
+  groupReservationsByDate,
   isReservationUpcoming,
   listReservationSlots,
   listReservationWeek,
@@ -84,4 +85,19 @@ test('a reservation is still upcoming for a party that is an hour late', () => {
 
 test('a reservation is past after the grace period', () => {
   assert.equal(isReservationUpcoming(RESERVATION, new Date('2027-01-09T13:01Z')), false);
+});
+
+test("guests are counted by the store's date", () => {
+  const groups = groupReservationsByDate([
+    { at: '2027-01-09T12:00Z', timeZone: 'Asia/Bangkok', partySize: 2 },
+    { at: '2027-01-09T16:30Z', timeZone: 'Asia/Bangkok', partySize: 4 },
+    { at: '2027-01-09T17:00Z', timeZone: 'Asia/Bangkok', partySize: 3 },
+  ]);
+  assert.deepEqual(
+    groups.map(({ date, guestCount }) => [date, guestCount]),
+    [
+      ['2027-01-09', 6],
+      ['2027-01-10', 3],
+    ],
+  );
 });

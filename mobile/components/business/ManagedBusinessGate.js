@@ -2,7 +2,7 @@ import { useLocale } from '../../hooks/useLocale.js';
 import { useManagedBusiness } from '../../services/businessService.js';
 import { useAccountId, useRole } from '../../state/storeHooks.js';
 import AdminGate from '../admin/AdminGate.js';
-import RequestSkeleton from '../stores/RequestSkeleton.js';
+import FormSkeleton from '../form/FormSkeleton.js';
 import EmptyState from '../ui/EmptyState.js';
 import QueryState from '../ui/QueryState.js';
 import Screen from '../ui/Screen.js';
@@ -12,7 +12,13 @@ import SignInGate from '../ui/SignInGate.js';
  * Renders `children(business)`, a whole Screen, for the owner of the store `id`, or with `isForAdmin`
  * for an admin. Until then it shows the guest, loading or error state under `title`.
  */
-export default function ManagedBusinessGate({ id, title, isForAdmin, children }) {
+export default function ManagedBusinessGate({
+  id,
+  title,
+  skeleton = <FormSkeleton />,
+  isForAdmin,
+  children,
+}) {
   const { t } = useLocale();
   const accountId = useAccountId();
   const role = useRole();
@@ -25,11 +31,7 @@ export default function ManagedBusinessGate({ id, title, isForAdmin, children })
   return (
     <Screen title={title}>
       <Gate reason={t('business.guestReason')} illustration="convenience-store">
-        <QueryState
-          query={query}
-          skeleton={<RequestSkeleton />}
-          errorTitle={t('stores.storeErrorTitle')}
-        >
+        <QueryState query={query} skeleton={skeleton} errorTitle={t('stores.storeErrorTitle')}>
           {() => (
             <EmptyState
               illustration="locked"

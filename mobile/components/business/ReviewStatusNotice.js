@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useIsOnline } from '../../hooks/useConnection.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useBusinessResubmission } from '../../services/businessService.js';
@@ -6,9 +7,10 @@ import Column from '../ui/Column.js';
 import Notice from '../ui/Notice.js';
 import Row from '../ui/Row.js';
 
-/** Tells an owner why customers cannot see `business`, and lets them resubmit a rejected one. */
+/** Tells an owner why customers cannot see `business`, with the way to resubmit or appeal. */
 export default function ReviewStatusNotice({ business, onEditPress }) {
   const { t } = useLocale();
+  const navigation = useNavigation();
   const { id, status, statusNote } = business;
   const resubmission = useBusinessResubmission(id);
   const isOnline = useIsOnline();
@@ -45,6 +47,14 @@ export default function ReviewStatusNotice({ business, onEditPress }) {
             onPress={resubmission.mutate}
           />
         </Row>
+      )}
+      {status === 'suspended' && (
+        <Button
+          isSmall
+          variant="secondary"
+          label={t('business.contact')}
+          onPress={() => navigation.navigate('Feedback')}
+        />
       )}
     </Column>
   );

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useBusiness, useMenuItems } from '../../services/storeService.js';
 import { useCart } from '../../state/cartStore.js';
+import CardListSkeleton from '../ui/CardListSkeleton.js';
 import EmptyState from '../ui/EmptyState.js';
 import QueryState from '../ui/QueryState.js';
 import Screen from '../ui/Screen.js';
@@ -18,18 +19,24 @@ function FilledCartLoader({ cart, children, ...screenProps }) {
   if (!unreadyQuery)
     return children({
       business: businessQuery.data,
+      menuItems: menuQuery.data,
       items: reconcileCartItems(cart.items, menuQuery.data),
     });
   return (
     <Screen {...screenProps}>
-      <QueryState query={unreadyQuery} errorTitle={t('stores.storeErrorTitle')} />
+      <QueryState
+        query={unreadyQuery}
+        skeleton={<CardListSkeleton />}
+        errorTitle={t('stores.storeErrorTitle')}
+      />
     </Screen>
   );
 }
 
 /**
- * Renders the screen `children({ business, items })`, with the cart's items as the menu has them now.
- * Until then, it renders a Screen with `screenProps` in the empty, loading or error state.
+ * Renders the screen `children({ business, menuItems, items })`, with the cart's items as the menu
+ * has them now. Until then, it renders a Screen with `screenProps` in the empty, loading or error
+ * state.
  */
 export default function CartLoader({ children, ...screenProps }) {
   const { t } = useLocale();

@@ -5,20 +5,20 @@ import { useDisclosure } from '../../hooks/useDisclosure.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import DateTimeSheet from '../../modals/DateTimeSheet.js';
 import { colors, radii, shadows, spacing } from '../../theme/index.js';
+import { findRelativeDayName } from '../../utils/storeLabels.js';
 import AppText from '../ui/AppText.js';
 import HorizontalScroller from '../ui/HorizontalScroller.js';
 import SectionHeader from '../ui/SectionHeader.js';
 import Touchable from '../ui/Touchable.js';
 
-const QUICK_DATE_COUNT = 7;
-
-function DateOption({ date, relativeName, isSelected, onPress }) {
+function DateOption({ date, relativeName, isSelected, disabled, onPress }) {
   const { formatDate } = useLocale();
   const captionColor = isSelected ? 'onDarkSecondary' : 'textSecondary';
   return (
     <Touchable
       aria-label={relativeName ?? formatDate(date, 'weekdayMonthDay')}
       aria-selected={isSelected}
+      disabled={disabled}
       style={[styles.tile, isSelected && styles.selectedTile]}
       onPress={onPress}
     >
@@ -32,18 +32,12 @@ function DateOption({ date, relativeName, isSelected, onPress }) {
   );
 }
 
-/** Chooses a date from the store's `today` on: the next week by tile, any other in a sheet. */
-export default function ReservationDatePicker({ today, value, onChange }) {
+/** Chooses a date: one of `week`, from `listReservationWeek`, by tile, and any other in a sheet. */
+export default function ReservationDatePicker({ week, value, onChange }) {
   const { t } = useLocale();
   const dateSheet = useDisclosure();
-  const quickDates = Array.from({ length: QUICK_DATE_COUNT }, (_value, index) =>
-    addDays(today, index),
-  );
-  const dates = quickDates.includes(value) ? quickDates : [value, ...quickDates];
-  const relativeNameByDate = {
-    [today]: t('reservations.today'),
-    [quickDates[1]]: t('reservations.tomorrow'),
-  };
+  const today = week[0].date;
+  const days = week.some(({ date }) => date === value) ? week : [{ date: value }, ...week];
 
   return (
     <>
@@ -51,13 +45,14 @@ export default function ReservationDatePicker({ today, value, onChange }) {
         title={t('reservations.date')}
         action={{ label: t('reservations.otherDate'), onPress: dateSheet.open }}
       />
-      <HorizontalScroller key={dates[0]}>
-        {dates.map((date) => (
+      <HorizontalScroller key={days[0].date}>
+        {days.map(({ date, hasSlots }) => (
           <DateOption
             key={date}
             date={date}
-            relativeName={relativeNameByDate[date]}
+            relativeName={findRelativeDayName(t, date, today)}
             isSelected={date === value}
+            disabled={!hasSlots && date !== value}
             onPress={() => onChange(date)}
           />
         ))}

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useReservationSlots } from '../../services/reservationService.js';
-import { spacing } from '../../theme/index.js';
+import { sizes, spacing } from '../../theme/index.js';
 import AppText from '../ui/AppText.js';
 import Card from '../ui/Card.js';
 import Chip from '../ui/Chip.js';
@@ -17,6 +17,19 @@ const DAY_PARTS = [
   { name: 'afternoon', startTime: '12:00', endTime: '17:00' },
   { name: 'evening', startTime: '17:00', endTime: '24:00' },
 ];
+const SKELETON_SLOT_COUNT = 12;
+
+function SlotGridSkeleton() {
+  return (
+    <View style={styles.grid}>
+      {Array.from({ length: SKELETON_SLOT_COUNT }, (_value, index) => (
+        <View key={index} style={styles.cell}>
+          <Skeleton height={sizes.chip} radius="pill" width="auto" />
+        </View>
+      ))}
+    </View>
+  );
+}
 
 function DayPartSlots({ dayPart: { name, startTime, endTime }, slots, value, onChange }) {
   const { t, formatTimeOfDay } = useLocale();
@@ -61,7 +74,7 @@ export default function ReservationSlotField({ business, date, value, onChange }
         }
       />
       <Card gap="lg">
-        <QueryState isCompact query={query} skeleton={<Skeleton height={124} radius="card" />}>
+        <QueryState isCompact query={query} skeleton={<SlotGridSkeleton />}>
           {({ items }) =>
             items.length === 0 ? (
               <EmptyState

@@ -1,5 +1,5 @@
 import { groupMenuBySection } from '@majung/common/rules/stores/menu.js';
-import { ORDER_MODES } from '@majung/common/schemas/orderSchemas.js';
+import { offersOrders } from '@majung/common/rules/stores/orders.js';
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -42,7 +42,7 @@ export default function StoreMenu({ business, header, onRefresh }) {
   const getSectionName = (section) => section ?? t('stores.otherSection');
   const groups = groupMenuBySection(menuQuery.data ?? []);
   const selectedGroup = groups.find(({ section }) => section === selectedSection);
-  const takesOrders = ORDER_MODES.some((mode) => business.offers[mode]);
+  const takesOrders = offersOrders(business);
 
   function saveQuantity(menuItem, qty) {
     haptics.playTap();

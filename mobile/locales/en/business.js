@@ -26,7 +26,7 @@ export default {
       },
       promotion: {
         title: 'Promote for free',
-        body: 'A promotion moves you to the top for customers within 5 km.',
+        body: 'A promotion moves you to the top for customers within 5\u00a0km.',
       },
       start: 'Register my store',
     },
@@ -40,8 +40,13 @@ export default {
       pending:
         'We’ll let you know once we’ve reviewed your store. You can set up the menu meanwhile.',
       rejected: 'We couldn’t approve your store yet. Make the changes, then resubmit.',
-      suspended:
-        'Customers can’t find your store. Send us feedback if you think this is a mistake.',
+      suspended: 'Customers can’t find your store. Contact us if you think this is a mistake.',
+    },
+    setup: {
+      menu: { title: 'Add your menu', hint: 'Be ready for your first order' },
+      photo: { title: 'Add a cover photo', hint: 'It’s the first thing they see in the list' },
+      bankQr: { title: 'Set up your bank QR', hint: 'Optional. Cash always works' },
+      done: 'Done',
     },
     statusDetails: 'Details',
     reason: 'Reason: {{reason}}',

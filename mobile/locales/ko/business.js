@@ -36,7 +36,13 @@ export default {
     statusMessages: {
       pending: '심사가 끝나면 알려 드릴게요. 그동안 메뉴를 미리 등록해 보세요.',
       rejected: '아직 승인하지 못했어요. 내용을 고친 뒤 다시 신청해 주세요.',
-      suspended: '손님에게 가게가 보이지 않아요. 잘못된 조치라면 의견을 보내 주세요.',
+      suspended: '손님에게 가게가 보이지 않아요. 잘못된 조치라면 문의해 주세요.',
+    },
+    setup: {
+      menu: { title: '메뉴 등록하기', hint: '승인되면 바로 주문을 받을 수 있어요' },
+      photo: { title: '대표 사진 올리기', hint: '가게 목록에서 가장 먼저 보여요' },
+      bankQr: { title: '은행 QR 연결하기', hint: '연결하지 않아도 현금으로 받을 수 있어요' },
+      done: '완료했어요',
     },
     statusDetails: '자세히',
     reason: '사유: {{reason}}',
@@ -80,7 +86,7 @@ export default {
     photo: '대표 사진',
     photoHint: '가게 외관이나 대표 메뉴의 가로 사진이 좋아요.',
     specialty: '전문 분야',
-    specialtyPlaceholder: '선택 사항, 예: 숯불구이',
+    specialtyPlaceholder: '예: 숯불구이 (선택)',
     description: '가게 소개',
     pinRequired: '지도에 가게 위치를 표시해 주세요.',
     country: '가게가 있는 나라',
@@ -120,7 +126,7 @@ export default {
   paymentDetails: {
     title: '결제 정보',
     headline: '{{scheme}}로 받기',
-    description: '돈은 가게 계좌로 바로 들어와요. 현금 결제는 항상 열려 있어요.',
+    description: '돈은 가게 계좌로 바로 들어와요. 현금도 그대로 받을 수 있어요.',
     active: '주문을 수락하면 손님에게 QR이 보여요.',
     promptPayId: {
       label: '프롬프트페이 ID',

@@ -7,6 +7,7 @@ import AppText from '../../components/ui/AppText.js';
 import Avatar from '../../components/ui/Avatar.js';
 import Button from '../../components/ui/Button.js';
 import Card from '../../components/ui/Card.js';
+import CardListSkeleton from '../../components/ui/CardListSkeleton.js';
 import ListRow from '../../components/ui/ListRow.js';
 import Notice from '../../components/ui/Notice.js';
 import OfflineNotice from '../../components/ui/OfflineNotice.js';
@@ -94,7 +95,12 @@ export default function AdminBusinessScreen({ route }) {
   const { t } = useLocale();
   const title = t('adminBusinesses.reviewTitle');
   return (
-    <ManagedBusinessGate id={route.params.id} title={title} isForAdmin>
+    <ManagedBusinessGate
+      id={route.params.id}
+      title={title}
+      skeleton={<CardListSkeleton />}
+      isForAdmin
+    >
       {(business) => <BusinessReview business={business} title={title} />}
     </ManagedBusinessGate>
   );

@@ -6,6 +6,7 @@ import BusinessSummary from '../../components/business/BusinessSummary.js';
 import AppText from '../../components/ui/AppText.js';
 import Avatar from '../../components/ui/Avatar.js';
 import Card from '../../components/ui/Card.js';
+import CardListSkeleton from '../../components/ui/CardListSkeleton.js';
 import Column from '../../components/ui/Column.js';
 import Divider from '../../components/ui/Divider.js';
 import { buildNoResultsState } from '../../components/ui/noResultsState.js';
@@ -45,6 +46,7 @@ function BusinessList({ searchQuery }) {
       />
       <PagedList
         query={query}
+        skeleton={<CardListSkeleton />}
         errorTitle={t('stores.errorTitle')}
         emptyState={emptyState}
         renderItem={({ item }) => (

@@ -1,5 +1,7 @@
+import { offersOrders } from '@majung/common/rules/stores/orders.js';
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
+import ConsoleSkeleton from '../../components/business/console/ConsoleSkeleton.js';
 import MenuEditor from '../../components/business/console/MenuEditor.js';
 import OrderQueue from '../../components/business/console/OrderQueue.js';
 import PromotionList from '../../components/business/console/PromotionList.js';
@@ -21,6 +23,11 @@ const CREATION_BY_TAB = {
   promotions: { route: 'PromotionForm', labelKey: 'promotions.add' },
 };
 
+function getDefaultTab(business) {
+  if (['pending', 'rejected'].includes(business.status)) return 'menu';
+  return business.offers.reservation && !offersOrders(business) ? 'reservations' : 'orders';
+}
+
 function BusinessConsole({ business, requestedTab }) {
   const { t } = useLocale();
   const navigation = useNavigation();
@@ -31,8 +38,7 @@ function BusinessConsole({ business, requestedTab }) {
   const { unseenOrders, markOrdersSeen } = useNewOrderAlarm(id);
   useKeepAwake();
 
-  const defaultTab = status === 'pending' || status === 'rejected' ? 'menu' : 'orders';
-  const tab = TABS.includes(requestedTab) ? requestedTab : defaultTab;
+  const tab = TABS.includes(requestedTab) ? requestedTab : getDefaultTab(business);
   const badgeCountByTab = {
     orders: summary?.placedOrderCount,
     reservations: summary?.requestedReservationCount,
@@ -119,7 +125,7 @@ function BusinessConsole({ business, requestedTab }) {
 export default function BusinessConsoleScreen({ route: { params } }) {
   const { t } = useLocale();
   return (
-    <ManagedBusinessGate id={params.id} title={t('stores.manage')}>
+    <ManagedBusinessGate id={params.id} title={t('stores.manage')} skeleton={<ConsoleSkeleton />}>
       {(business) => <BusinessConsole business={business} requestedTab={params.tab} />}
     </ManagedBusinessGate>
   );

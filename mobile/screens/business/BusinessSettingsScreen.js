@@ -5,6 +5,7 @@ import ReviewStatusNotice from '../../components/business/ReviewStatusNotice.js'
 import SettingsRows from '../../components/business/SettingsRows.js';
 import HiddenContentNotice from '../../components/moderation/HiddenContentNotice.js';
 import Card from '../../components/ui/Card.js';
+import CardListSkeleton from '../../components/ui/CardListSkeleton.js';
 import IllustrationTile from '../../components/ui/IllustrationTile.js';
 import ListRow from '../../components/ui/ListRow.js';
 import OfflineNotice from '../../components/ui/OfflineNotice.js';
@@ -20,7 +21,7 @@ export default function BusinessSettingsScreen({ navigation, route }) {
   const title = t('business.settings');
 
   return (
-    <ManagedBusinessGate id={id} title={title}>
+    <ManagedBusinessGate id={id} title={title} skeleton={<CardListSkeleton />}>
       {(business) => (
         <Screen title={title}>
           <OfflineNotice isBanner />

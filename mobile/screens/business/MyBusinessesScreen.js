@@ -3,8 +3,10 @@ import { useEffect } from 'react';
 import BusinessIntroduction from '../../components/business/BusinessIntroduction.js';
 import BusinessSummary from '../../components/business/BusinessSummary.js';
 import ReviewStatusNotice from '../../components/business/ReviewStatusNotice.js';
+import SetupChecklist from '../../components/business/SetupChecklist.js';
 import Button from '../../components/ui/Button.js';
 import Card from '../../components/ui/Card.js';
+import CardListSkeleton from '../../components/ui/CardListSkeleton.js';
 import PagedList from '../../components/ui/PagedList.js';
 import Screen from '../../components/ui/Screen.js';
 import { useLocale } from '../../hooks/useLocale.js';
@@ -58,6 +60,7 @@ export default function MyBusinessesScreen({ navigation }) {
     >
       <PagedList
         query={query}
+        skeleton={<CardListSkeleton />}
         errorTitle={t('stores.errorTitle')}
         renderItem={({ item }) => (
           <Card gap="md">
@@ -69,6 +72,7 @@ export default function MyBusinessesScreen({ navigation }) {
               business={item}
               onEditPress={() => navigation.navigate('BusinessSettings', { id: item.id })}
             />
+            {item.status === 'pending' && <SetupChecklist business={item} />}
           </Card>
         )}
       />

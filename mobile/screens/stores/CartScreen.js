@@ -1,10 +1,12 @@
 import {
   computeOrderTotals,
+  findDeliveryRefusal,
   findServiceRefusal,
   findStoreRefusal,
 } from '@majung/common/rules/stores/orders.js';
 import CartItemRow from '../../components/stores/CartItemRow.js';
 import CartLoader from '../../components/stores/CartLoader.js';
+import CartSuggestions from '../../components/stores/CartSuggestions.js';
 import StorePhoto from '../../components/stores/StorePhoto.js';
 import TotalRow from '../../components/stores/TotalRow.js';
 import Button from '../../components/ui/Button.js';
@@ -23,6 +25,26 @@ import ConfirmationSheet from '../../modals/ConfirmationSheet.js';
 import { useCart } from '../../state/cartStore.js';
 import { describeError } from '../../utils/errorMessages.js';
 import { describeDeliveryTerms } from '../../utils/storeLabels.js';
+
+function SubtotalCard({ business, items }) {
+  const { t } = useLocale();
+  const { subtotal } = computeOrderTotals(business, { items, mode: 'takeout' });
+  const deliveryRefusal = findDeliveryRefusal(business, { subtotal });
+  return (
+    <Card gap="md">
+      <TotalRow label={t('orders.subtotal')} amount={subtotal} currency={business.currency} />
+      {business.offers.delivery && (
+        <Notice
+          tone={deliveryRefusal ? 'warning' : 'primary'}
+          icon="bicycle-outline"
+          message={
+            deliveryRefusal ? describeError(deliveryRefusal) : describeDeliveryTerms(t, business)
+          }
+        />
+      )}
+    </Card>
+  );
+}
 
 function CartFooter({ business, items, onCheckoutPress }) {
   const { t } = useLocale();
@@ -56,7 +78,7 @@ export default function CartScreen({ navigation }) {
     ),
   };
 
-  const renderCart = ({ business, items }) => (
+  const renderCart = ({ business, menuItems, items }) => (
     <Screen
       {...screenProps}
       footer={<CartFooter business={business} items={items} onCheckoutPress={openCheckout} />}
@@ -78,20 +100,8 @@ export default function CartScreen({ navigation }) {
             />
           ))}
         </RowGroup>
-        <Card gap="md">
-          <TotalRow
-            label={t('orders.subtotal')}
-            amount={computeOrderTotals(business, { items, mode: 'takeout' }).subtotal}
-            currency={business.currency}
-          />
-          {business.offers.delivery && (
-            <Notice
-              tone="primary"
-              icon="bicycle-outline"
-              message={describeDeliveryTerms(t, business)}
-            />
-          )}
-        </Card>
+        <SubtotalCard business={business} items={items} />
+        <CartSuggestions business={business} menuItems={menuItems} />
       </ScreenScrollView>
     </Screen>
   );

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import HistoryCard from '../../components/stores/HistoryCard.js';
 import PaymentTag from '../../components/stores/PaymentTag.js';
 import ReorderButton from '../../components/stores/ReorderButton.js';
+import CardListSkeleton from '../../components/ui/CardListSkeleton.js';
 import PagedList from '../../components/ui/PagedList.js';
 import Screen from '../../components/ui/Screen.js';
 import SignInGate from '../../components/ui/SignInGate.js';
@@ -41,6 +42,7 @@ function OrderList() {
   return (
     <PagedList
       query={useOrders()}
+      skeleton={<CardListSkeleton />}
       errorTitle={t('orders.errorTitle')}
       emptyState={{
         illustration: 'takeout-box',

@@ -2,12 +2,12 @@ import { isPaymentQrAvailable } from '@majung/common/rules/stores/payments.js';
 import ArrivalPhraseCard from '../../components/stores/ArrivalPhraseCard.js';
 import CancellationButton from '../../components/stores/CancellationButton.js';
 import OrderDetails from '../../components/stores/OrderDetails.js';
+import OrderSkeleton from '../../components/stores/OrderSkeleton.js';
 import OrderStatusCard from '../../components/stores/OrderStatusCard.js';
 import PaymentNotice from '../../components/stores/PaymentNotice.js';
 import PaymentQrCard from '../../components/stores/PaymentQrCard.js';
 import ReceiptCard from '../../components/stores/ReceiptCard.js';
 import ReorderButton from '../../components/stores/ReorderButton.js';
-import RequestSkeleton from '../../components/stores/RequestSkeleton.js';
 import StoreContactCard from '../../components/stores/StoreContactCard.js';
 import QueryState from '../../components/ui/QueryState.js';
 import Screen from '../../components/ui/Screen.js';
@@ -55,7 +55,7 @@ export default function OrderScreen({ route }) {
       <SignInGate reason={t('orders.guestReason')} illustration="takeout-box">
         <QueryState
           query={query}
-          skeleton={<RequestSkeleton />}
+          skeleton={<OrderSkeleton />}
           errorTitle={t('orders.orderErrorTitle')}
         >
           {renderOrder}

@@ -2,17 +2,18 @@ import { matchesSubmittedValues } from '@majung/common/rules/stores/repeatedRequ
 import {
   CANCELLATION_NOTICE_HOURS,
   getCancellationDeadline,
+  listReservationWeek,
 } from '@majung/common/rules/stores/reservations.js';
-import { getZonedDate } from '@majung/common/rules/timeZones.js';
 import {
   MAX_PARTY_SIZE,
   reservationFormSchema,
 } from '@majung/common/schemas/reservationSchemas.js';
 import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import DiscardGuard from '../../components/form/DiscardGuard.js';
 import FormField from '../../components/form/FormField.js';
+import FormSkeleton from '../../components/form/FormSkeleton.js';
 import FormTextField from '../../components/form/FormTextField.js';
 import SubmitButton from '../../components/form/SubmitButton.js';
 import ReservationDatePicker from '../../components/stores/ReservationDatePicker.js';
@@ -41,8 +42,9 @@ function ReservationForm({ business }) {
   const { requestPermission } = useNotificationPermission();
   const creation = useReservationCreation();
   const now = useNow();
-  const today = getZonedDate(now, business.timeZone);
-  const [date, setDate] = useState(today);
+  const week = useMemo(() => listReservationWeek(business, now), [business, now]);
+  const firstBookableDay = week.find(({ hasSlots }) => hasSlots) ?? week[0];
+  const [date, setDate] = useState(firstBookableDay.date);
   const [clientId] = useState(randomUUID);
 
   const form = useSchemaForm({
@@ -116,7 +118,7 @@ function ReservationForm({ business }) {
             }
           />
         </RowGroup>
-        <ReservationDatePicker today={today} value={date} onChange={handleDateChange} />
+        <ReservationDatePicker week={week} value={date} onChange={handleDateChange} />
         <FormField
           component={ReservationSlotField}
           control={control}
@@ -150,7 +152,11 @@ export default function ReservationFormScreen({ route }) {
   if (query.data) return <ReservationForm business={query.data} />;
   return (
     <Screen title={t('reservations.formTitle')}>
-      <QueryState query={query} errorTitle={t('stores.storeErrorTitle')} />
+      <QueryState
+        query={query}
+        skeleton={<FormSkeleton />}
+        errorTitle={t('stores.storeErrorTitle')}
+      />
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import { RESERVATION_GROUPS } from '@majung/common/schemas/reservationSchemas.js
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import HistoryCard from '../../components/stores/HistoryCard.js';
+import CardListSkeleton from '../../components/ui/CardListSkeleton.js';
 import PagedList from '../../components/ui/PagedList.js';
 import Screen from '../../components/ui/Screen.js';
 import SignInGate from '../../components/ui/SignInGate.js';
@@ -43,6 +44,7 @@ function ReservationList() {
       />
       <PagedList
         query={useReservations(group)}
+        skeleton={<CardListSkeleton />}
         errorTitle={t('reservations.errorTitle')}
         emptyState={{
           illustration: 'spiral-calendar',

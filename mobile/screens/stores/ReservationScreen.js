@@ -7,7 +7,7 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import ArrivalPhraseCard from '../../components/stores/ArrivalPhraseCard.js';
 import CancellationButton from '../../components/stores/CancellationButton.js';
-import RequestSkeleton from '../../components/stores/RequestSkeleton.js';
+import ReservationSkeleton from '../../components/stores/ReservationSkeleton.js';
 import ReservationSummary from '../../components/stores/ReservationSummary.js';
 import StatusCard from '../../components/stores/StatusCard.js';
 import StoreContactCard from '../../components/stores/StoreContactCard.js';
@@ -89,7 +89,7 @@ function ReservationContent({ id }) {
   return (
     <QueryState
       query={query}
-      skeleton={<RequestSkeleton />}
+      skeleton={<ReservationSkeleton />}
       errorTitle={t('reservations.errorTitle')}
     >
       {(reservation) => (

@@ -1,13 +1,14 @@
 import { useState } from 'react';
 import AdBanner from '../../components/ads/AdBanner.js';
+import ActiveOrderBanner from '../../components/stores/ActiveOrderBanner.js';
 import CartBar, { CART_BAR_CLEARANCE } from '../../components/stores/CartBar.js';
 import StoreCard from '../../components/stores/StoreCard.js';
 import StoreFilterBar from '../../components/stores/StoreFilterBar.js';
 import StoreListSkeleton from '../../components/stores/StoreListSkeleton.js';
-import StoreLocationNotice from '../../components/stores/StoreLocationNotice.js';
 import StoreMap from '../../components/stores/StoreMap.js';
 import Column from '../../components/ui/Column.js';
 import HeaderButton from '../../components/ui/HeaderButton.js';
+import LocationNotice from '../../components/ui/LocationNotice.js';
 import PagedList from '../../components/ui/PagedList.js';
 import Screen from '../../components/ui/Screen.js';
 import SearchField from '../../components/ui/SearchField.js';
@@ -16,12 +17,14 @@ import { usePosition } from '../../hooks/usePosition.js';
 import { useSearchText } from '../../hooks/useSearchText.js';
 import { useStoreList } from '../../services/storeService.js';
 import { useCart } from '../../state/cartStore.js';
+import { useIsSignedIn } from '../../state/storeHooks.js';
 
 // One ad, after the third store.
 const AD_INDEX = 2;
 
 export default function StoreListScreen({ navigation }) {
   const { t } = useLocale();
+  const isSignedIn = useIsSignedIn();
   const { position, status } = usePosition();
   const { searchText, setSearchText, searchQuery } = useSearchText();
   const [chipFilters, setChipFilters] = useState({});
@@ -71,7 +74,13 @@ export default function StoreListScreen({ navigation }) {
         />
       }
     >
-      <StoreLocationNotice />
+      {isSignedIn && <ActiveOrderBanner />}
+      <LocationNotice
+        isBanner
+        tone="primary"
+        permissionMessage={t('stores.locationPrompt')}
+        unavailableMessage={t('stores.locationUnavailable')}
+      />
       <StoreFilterBar filters={chipFilters} onChange={setChipFilters} />
       {showsMap && query.data?.length > 0 ? (
         <StoreMap query={query} bottomOffset={cartClearance} />

@@ -1,3 +1,4 @@
+import { findStoreRefusal, offersOrders } from '@majung/common/rules/stores/orders.js';
 import CartBar from '../../components/stores/CartBar.js';
 import StoreMenu from '../../components/stores/StoreMenu.js';
 import StoreOverview from '../../components/stores/StoreOverview.js';
@@ -8,9 +9,21 @@ import QueryState from '../../components/ui/QueryState.js';
 import Screen from '../../components/ui/Screen.js';
 import { useDisclosure } from '../../hooks/useDisclosure.js';
 import { useLocale } from '../../hooks/useLocale.js';
+import { useNow } from '../../hooks/useNow.js';
 import ReportSheet from '../../modals/ReportSheet.js';
 import { useBusiness } from '../../services/storeService.js';
 import { useAccountId } from '../../state/storeHooks.js';
+import { describeError } from '../../utils/errorMessages.js';
+
+/** Says why `business` takes no order now, before the customer fills a cart. */
+function AvailabilityBanner({ business }) {
+  const { t } = useLocale();
+  const refusal = findStoreRefusal(business, useNow());
+  if (business.status !== 'approved')
+    return <Notice isBanner icon="eye-off-outline" message={t('stores.notListed')} />;
+  if (!refusal || !offersOrders(business)) return null;
+  return <Notice isBanner icon="time-outline" message={describeError(refusal)} />;
+}
 
 export default function StoreScreen({ navigation, route }) {
   const { t } = useLocale();
@@ -39,9 +52,7 @@ export default function StoreScreen({ navigation, route }) {
       >
         {(business) => (
           <>
-            {business.status !== 'approved' && (
-              <Notice isBanner icon="eye-off-outline" message={t('stores.notListed')} />
-            )}
+            <AvailabilityBanner business={business} />
             <StoreMenu
               business={business}
               header={<StoreOverview business={business} />}

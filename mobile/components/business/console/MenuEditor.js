@@ -7,11 +7,15 @@ import { useLocale } from '../../../hooks/useLocale.js';
 import { useMenuItemSave } from '../../../services/businessService.js';
 import { useMenuItems } from '../../../services/storeService.js';
 import { sizes, spacing } from '../../../theme/index.js';
+import { joinLabels } from '../../../utils/joinLabels.js';
 import StorePhoto from '../../stores/StorePhoto.js';
 import AppText from '../../ui/AppText.js';
 import Card from '../../ui/Card.js';
+import CardListSkeleton from '../../ui/CardListSkeleton.js';
+import Chip from '../../ui/Chip.js';
 import Column from '../../ui/Column.js';
 import PagedList from '../../ui/PagedList.js';
+import Row from '../../ui/Row.js';
 import SectionHeader from '../../ui/SectionHeader.js';
 import SwitchRow from '../../ui/SwitchRow.js';
 import Touchable from '../../ui/Touchable.js';
@@ -56,6 +60,22 @@ function MenuItemCard({ menuItem, category, onPress }) {
   );
 }
 
+function MenuSummary({ menuItems, onSortPress }) {
+  const { t } = useLocale();
+  const soldOutCount = menuItems.filter(({ available }) => !available).length;
+  return (
+    <Row wraps justify="space-between" style={styles.summary}>
+      <AppText variant="captionStrong" color="textSecondary">
+        {joinLabels([
+          t('menuEditor.itemCount', { count: menuItems.length }),
+          soldOutCount > 0 && t('menuEditor.soldOutCount', { soldOutCount }),
+        ])}
+      </AppText>
+      <Chip icon="swap-vertical" label={t('menuEditor.sort')} onPress={onSortPress} />
+    </Row>
+  );
+}
+
 export default function MenuEditor({ business: { id, category } }) {
   const { t } = useLocale();
   const navigation = useNavigation();
@@ -73,6 +93,15 @@ export default function MenuEditor({ business: { id, category } }) {
     <PagedList
       query={query}
       data={rows}
+      header={
+        rows.length > 1 ? (
+          <MenuSummary
+            menuItems={rows}
+            onSortPress={() => navigation.navigate('MenuSort', { id })}
+          />
+        ) : null
+      }
+      skeleton={<CardListSkeleton />}
       errorTitle={t('stores.menuErrorTitle')}
       emptyState={{
         illustration: 'fork-and-knife-with-plate',
@@ -95,6 +124,7 @@ export default function MenuEditor({ business: { id, category } }) {
 }
 
 const styles = StyleSheet.create({
+  summary: { marginBottom: spacing.sm },
   card: { flexDirection: 'row', alignItems: 'center' },
   details: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   switch: { width: 50, minHeight: sizes.touchTarget, gap: 0, paddingVertical: 0 },

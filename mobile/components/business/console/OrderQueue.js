@@ -1,14 +1,17 @@
 import { formatPrice } from '@majung/common/rules/money.js';
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useLocale } from '../../../hooks/useLocale.js';
 import { useOrderQueue } from '../../../services/businessConsoleService.js';
+import { useMenuItems } from '../../../services/storeService.js';
 import { spacing } from '../../../theme/index.js';
-import RequestSkeleton from '../../stores/RequestSkeleton.js';
 import ChipGroup from '../../ui/ChipGroup.js';
 import Column from '../../ui/Column.js';
+import Notice from '../../ui/Notice.js';
 import PagedList from '../../ui/PagedList.js';
 import PauseSwitch from '../PauseSwitch.js';
 import QueueOrderCard from './QueueOrderCard.js';
+import QueueSkeleton from './QueueSkeleton.js';
 
 const EMPTY_ILLUSTRATION_BY_GROUP = {
   active: 'bellhop-bell',
@@ -16,6 +19,23 @@ const EMPTY_ILLUSTRATION_BY_GROUP = {
   rejected: 'clipboard',
   refundDue: 'check-mark-button',
 };
+
+function EmptyMenuNotice({ business: { id } }) {
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  const { data: menuItems } = useMenuItems(id);
+  if (!menuItems || menuItems.length > 0) return null;
+  return (
+    <Notice
+      icon="restaurant-outline"
+      message={t('queue.emptyMenu')}
+      action={{
+        label: t('menuEditor.add'),
+        onPress: () => navigation.navigate('MenuItemForm', { id }),
+      }}
+    />
+  );
+}
 
 function QueueHeader({ business, summary, group, onGroupChange }) {
   const { t } = useLocale();
@@ -37,6 +57,7 @@ function QueueHeader({ business, summary, group, onGroupChange }) {
   return (
     <Column gap="md" style={styles.header}>
       {business.status === 'approved' && <PauseSwitch business={business} subtitle={todayText} />}
+      <EmptyMenuNotice business={business} />
       <ChipGroup isScrollable options={options} value={group} onChange={onGroupChange} />
     </Column>
   );
@@ -65,7 +86,7 @@ export default function OrderQueue({
       ref={listRef}
       query={useOrderQueue(business.id, group)}
       header={header}
-      skeleton={<RequestSkeleton header={header} />}
+      skeleton={<QueueSkeleton header={header} />}
       errorTitle={t('orders.errorTitle')}
       emptyState={{
         illustration: EMPTY_ILLUSTRATION_BY_GROUP[group],

@@ -1,5 +1,5 @@
 import { formatMoney } from '@majung/common/rules/money.js';
-import { ACTIVE_ORDER_STATUSES } from '@majung/common/rules/stores/orders.js';
+import { ACTIVE_ORDER_STATUSES, countMinutesToAnswer } from '@majung/common/rules/stores/orders.js';
 import { useState } from 'react';
 import { useLocale } from '../../../hooks/useLocale.js';
 import { useNow } from '../../../hooks/useNow.js';
@@ -10,6 +10,7 @@ import PaymentTag from '../../stores/PaymentTag.js';
 import AppText from '../../ui/AppText.js';
 import Column from '../../ui/Column.js';
 import Icon from '../../ui/Icon.js';
+import Notice from '../../ui/Notice.js';
 import Row from '../../ui/Row.js';
 import Tag from '../../ui/Tag.js';
 import Touchable from '../../ui/Touchable.js';
@@ -22,6 +23,14 @@ import QueueCard from './QueueCard.js';
 import RefusalNotice from './RefusalNotice.js';
 
 const TONE_BY_STATUS = { placed: 'danger', accepted: 'info', ready: 'strong' };
+const EXPIRY_WARNING_MINUTES = 10;
+
+function ExpiryWarning({ order }) {
+  const { t } = useLocale();
+  const minutes = countMinutesToAnswer(order, useNow());
+  if (minutes > EXPIRY_WARNING_MINUTES) return null;
+  return <Notice tone="danger" icon="alarm-outline" message={t('queue.expiresIn', { minutes })} />;
+}
 
 function OrderTime({ order: { status, createdAt, estimatedReadyAt, timeZone } }) {
   const { t, formatAge, formatInstant } = useLocale();
@@ -108,6 +117,7 @@ export default function QueueOrderCard({ order, countryCode, onSeen }) {
       >
         <OrderHeading order={order} isExpanded={isExpanded} />
       </Touchable>
+      {isNew && <ExpiryWarning order={order} />}
       <Column>
         {showsDetails ? (
           <OrderLines order={order} showsLocalNames />

@@ -1,3 +1,4 @@
+import FormSkeleton from '../../form/FormSkeleton.js';
 import ErrorState from '../../ui/ErrorState.js';
 import QueryState from '../../ui/QueryState.js';
 import Screen from '../../ui/Screen.js';
@@ -11,7 +12,9 @@ export default function ListedRecordGate({ query, id, title, children }) {
   if (!id || record) return children(record);
   return (
     <Screen title={title}>
-      <QueryState query={query}>{() => <ErrorState error={{ code: 'NOT_FOUND' }} />}</QueryState>
+      <QueryState query={query} skeleton={<FormSkeleton />}>
+        {() => <ErrorState error={{ code: 'NOT_FOUND' }} />}
+      </QueryState>
     </Screen>
   );
 }

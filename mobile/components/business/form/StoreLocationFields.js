@@ -32,14 +32,14 @@ export default function StoreLocationFields({ control }) {
         label={t('businessForm.country')}
         options={countryOptions}
       />
-      <LabeledField error={fieldState.error && !position && t('businessForm.pinRequired')}>
-        <PinPicker
-          value={position}
-          countryCode={countryCode}
-          style={styles.picker}
-          onChange={handlePositionChange}
-        />
-      </LabeledField>
+      {/* Below the map, a small phone would not show the error. */}
+      {fieldState.error && !position && <LabeledField error={t('businessForm.pinRequired')} />}
+      <PinPicker
+        value={position}
+        countryCode={countryCode}
+        style={styles.picker}
+        onChange={handlePositionChange}
+      />
       <FormTextField
         control={control}
         name="address"
