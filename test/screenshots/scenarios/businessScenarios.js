@@ -1,11 +1,15 @@
+import { MINUTE_MS } from '@majung/common/rules/dates.js';
 import {
   advanceOrder,
   buildDailyHours,
   createOrder,
   createStore,
   payOrder,
+  setUpOrder,
 } from '../../support/storeFixtures.js';
+import { LIST_STATES, QUERY_STATES } from '../states.js';
 
+const GATE_STATES = [...QUERY_STATES, 'guest'];
 const LONG_STORE_FIELDS = {
   name: '다낭 미케비치 원조 할머니 숯불갈비와 해산물 전문점 안트엉 2호점',
   lat: 16.05,
@@ -57,6 +61,13 @@ async function createOwnerAwaitingTransfer({ server }) {
   return store.owner;
 }
 
+async function createOwnerWithExpiringOrder({ server }) {
+  const { owner, order } = await setUpOrder(server);
+  const createdAt = new Date(server.clock.now() - 11 * MINUTE_MS);
+  await server.database('orders').where({ id: order.id }).update({ createdAt });
+  return owner;
+}
+
 /** Returns a scenario for `linkSuffix` under the console of the user's store. */
 function buildOwnerScenario(name, route, linkSuffix, options) {
   async function buildLink({ server, user }) {
@@ -75,15 +86,12 @@ const pressLabels =
     for (const labelKey of labelKeys) await app.pressControl(app.t(labelKey));
   };
 
-function buildReviewScenario(
-  name,
-  { route = 'AdminBusiness', linkSuffix = '', prepareScreen } = {},
-) {
+function buildReviewScenario(name, { route = 'AdminBusiness', linkSuffix = '', ...options } = {}) {
   async function buildLink({ user }) {
     const { items } = await user.api.get('/admin/businesses', { query: { status: 'pending' } });
     return `/admin/businesses/${items[0].id}${linkSuffix}`;
   }
-  return { name, route, user: 'admin', link: buildLink, prepareScreen };
+  return { name, route, user: 'admin', link: buildLink, ...options };
 }
 
 const REGISTRATION = { route: 'BusinessRegistration', link: '/business/new', user: 'traveler' };
@@ -95,7 +103,14 @@ export default {
   scenarios: [
     { name: 'introduction', route: 'MyBusinesses', link: '/business' },
     { name: 'my-stores', route: 'MyBusinesses', link: '/business', user: createOwnerInEveryState },
-    { name: 'registration', ...REGISTRATION },
+    {
+      name: 'my-store-pending',
+      route: 'MyBusinesses',
+      link: '/business',
+      user: createOwner({ status: 'pending' }),
+      otherStates: LIST_STATES,
+    },
+    { name: 'registration', ...REGISTRATION, otherStates: ['guest'] },
     {
       name: 'registration-location',
       ...REGISTRATION,
@@ -105,15 +120,12 @@ export default {
         await app.page.getByTestId('map').click();
       },
     },
+    buildConsoleScenario('orders', 'orders', { otherStates: GATE_STATES }),
+    ...['reservations', 'menu', 'promotions'].map((tab) => buildConsoleScenario(tab, tab)),
     ...['orders', 'reservations', 'menu', 'promotions'].map((tab) =>
-      buildConsoleScenario(tab, tab),
+      buildConsoleScenario(`${tab}-empty`, tab, { user: createOwner(), state: 'empty' }),
     ),
-    ...['orders', 'reservations', 'promotions'].map((tab) =>
-      buildConsoleScenario(`${tab}-empty`, tab, { user: createOwner() }),
-    ),
-    ...['loading', 'error', 'offline'].map((state) =>
-      buildConsoleScenario(state, 'orders', { state }),
-    ),
+    buildConsoleScenario('expiring', 'orders', { user: createOwnerWithExpiringOrder }),
     buildConsoleScenario('pending', 'menu', {
       user: createOwner({ ...LONG_STORE_FIELDS, status: 'pending' }),
     }),
@@ -138,14 +150,26 @@ export default {
     buildOwnerScenario('form-menu-item', 'MenuItemForm', '?tab=menu', {
       prepareScreen: (app) => app.pressControl(/^Kimchi stew/),
     }),
-    buildOwnerScenario('form-promotion', 'PromotionForm', '/promotion'),
-    buildOwnerScenario('settings', 'BusinessSettings', '/settings'),
-    buildOwnerScenario('settings-services', 'BusinessForm', '/settings/services'),
+    buildOwnerScenario('form-new-item', 'MenuItemForm', '/menu-item', { otherStates: GATE_STATES }),
+    buildOwnerScenario('form-new-item-denied', 'MenuItemForm', '/menu-item', {
+      state: 'denied',
+      conditions: { photoPermission: 'denied' },
+      prepareScreen: pressLabels('media.addPhotos'),
+    }),
+    buildOwnerScenario('menu-sort', 'MenuSort', '/menu-sort-order', { otherStates: GATE_STATES }),
+    buildOwnerScenario('form-promotion', 'PromotionForm', '/promotion', {
+      otherStates: GATE_STATES,
+    }),
+    buildOwnerScenario('settings', 'BusinessSettings', '/settings', { otherStates: GATE_STATES }),
+    buildOwnerScenario('settings-services', 'BusinessForm', '/settings/services', {
+      otherStates: GATE_STATES,
+    }),
     buildOwnerScenario('settings-hours', 'BusinessForm', '/settings/hours', {
       user: createOwner({ hours: buildDailyHours('17:00', '02:00') }),
     }),
     buildOwnerScenario('payment-details', 'PaymentDetails', '/payment-details', {
       user: createOwner(LONG_STORE_FIELDS),
+      otherStates: GATE_STATES,
     }),
     buildOwnerScenario('payment-code', 'PaymentDetails', '/payment-details', {
       user: createOwner(),
@@ -155,12 +179,15 @@ export default {
         await app.waitForText(app.t('paymentDetails.codeTitle'));
       },
     }),
-    { name: 'admin-stores', ...ADMIN_LIST },
-    { name: 'admin-stores-error', ...ADMIN_LIST, state: 'error' },
-    buildReviewScenario('admin-store'),
+    { name: 'admin-stores', ...ADMIN_LIST, otherStates: [...LIST_STATES, 'guest'] },
+    buildReviewScenario('admin-store', { otherStates: GATE_STATES }),
     buildReviewScenario('admin-store-rejection', {
       prepareScreen: pressLabels('adminBusinesses.decisions.rejected.action'),
     }),
-    buildReviewScenario('admin-store-edit', { route: 'AdminBusinessForm', linkSuffix: '/details' }),
+    buildReviewScenario('admin-store-edit', {
+      route: 'AdminBusinessForm',
+      linkSuffix: '/details',
+      otherStates: GATE_STATES,
+    }),
   ],
 };

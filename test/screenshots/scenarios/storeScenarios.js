@@ -1,4 +1,5 @@
 import * as testStores from '../../support/storeFixtures.js';
+import { LIST_STATES, QUERY_STATES } from '../states.js';
 
 const createUser = ({ server }) => server.createUser();
 const pressTranslated = (key, role) => (app) => app.pressControl(app.t(key), role);
@@ -77,11 +78,46 @@ async function chooseDelivery(app) {
   await app.pressControl(app.t('storeServices.delivery'), 'radio');
 }
 
-function listStates(scenario, states = ['loading', 'error', 'offline']) {
-  return [
-    scenario,
-    ...states.map((state) => ({ ...scenario, name: `${scenario.name}-${state}`, state })),
-  ];
+async function openDeliveryPin(app) {
+  await chooseDelivery(app);
+  await app.page.getByText(app.t('checkout.pinRequiredPlaceholder')).click();
+}
+
+/** Lets each request reach the server, except a signed-in user's for a store or its menu. */
+function limitStateToStoreRequests(app, server) {
+  return app.page.route(`${server.url}/**`, (route) => {
+    const request = route.request();
+    const isAffected = request.url().includes('/businesses/') && request.headers().authorization;
+    return isAffected ? route.fallback() : route.continue();
+  });
+}
+
+/** A reorder opens the cart of a store that is not cached. */
+async function reorderLatestOrder(app, { server }) {
+  await limitStateToStoreRequests(app, server);
+  await app.openLink('/orders');
+  await app.page.getByText(app.t('orders.reorder')).first().click();
+}
+
+/** The store is loaded again for the account that signs in. */
+async function signInAtCheckout(app, { server }) {
+  const { authId } = await server.createUser();
+  await limitStateToStoreRequests(app, server);
+  await app.openLink(await buildStoreLink('Seoul Table')({ server }));
+  await openCheckout(app);
+  await app.enterText(app.t('signIn.email.label'), authId);
+  await app.pressControl(app.t('signIn.sendCode'));
+  await app.waitForText(app.t('signIn.codeHeadline'));
+  await app.enterText(app.t('signIn.codeLabel'), server.findSignInCode(authId));
+  await app.page.getByRole('heading', { name: app.t('checkout.title') }).waitFor();
+}
+
+async function expireSessionAtCheckout(app, { server }) {
+  await signInAtCheckout(app, { server });
+  await app.page.route(`${server.url}/orders`, (route) =>
+    route.continue({ headers: { ...route.request().headers(), authorization: 'Bearer expired' } }),
+  );
+  await app.pressControl(app.t('checkout.submit', { total: '฿640' }));
 }
 
 const list = { name: 'list', route: 'Stores', link: '/stores', user: 'traveler' };
@@ -92,7 +128,13 @@ const store = {
   user: 'traveler',
 };
 const checkout = { ...store, name: 'checkout', route: 'Checkout', prepareScreen: openCheckout };
+const guestCheckout = { route: 'Checkout', link: '/cart', prepareScreen: signInAtCheckout };
 const newOrder = { route: 'Order', user: createUser };
+const qrOrder = {
+  ...newOrder,
+  name: 'order-qr',
+  link: buildOrderLink({ paymentMethod: 'bankQr', changes: [{ status: 'accepted' }] }),
+};
 const orders = { name: 'orders', route: 'Orders', link: '/orders', user: 'traveler' };
 const reservation = {
   name: 'reservation',
@@ -111,9 +153,14 @@ export default {
   name: 'stores',
   seeds: ['feeds', 'stores', 'ads'],
   scenarios: [
-    ...listStates(list),
+    { ...list, otherStates: LIST_STATES },
     { ...list, name: 'list-map', prepareScreen: pressTranslated('stores.showMap') },
-    { ...list, name: 'list-location-denied', conditions: { locationPermission: 'denied' } },
+    {
+      ...list,
+      name: 'list-location-denied',
+      state: 'denied',
+      conditions: { locationPermission: 'denied' },
+    },
     {
       ...list,
       name: 'list-no-matches',
@@ -122,7 +169,7 @@ export default {
         await app.waitForText(app.t('stores.noMatchesTitle'));
       },
     },
-    ...listStates(store),
+    { ...store, otherStates: QUERY_STATES },
     { ...store, name: 'store-menu', prepareScreen: addDishes },
     { ...store, name: 'store-hours', prepareScreen: pressTranslated('stores.openAllDay') },
     { ...store, name: 'store-price-list', link: buildStoreLink('연꽃 스파 Lotus Spa') },
@@ -131,9 +178,24 @@ export default {
       name: 'store-long-content',
       link: async ({ server }) => `/stores/${(await createLongContentStore(server)).business.id}`,
     },
-    { ...store, name: 'cart', route: 'Cart', prepareScreen: openCart },
+    { ...store, name: 'cart', route: 'Cart', prepareScreen: openCart, otherStates: ['offline'] },
+    {
+      ...orders,
+      name: 'cart-reorder',
+      route: 'Cart',
+      prepareScreen: reorderLatestOrder,
+      otherStates: ['loading', 'error'],
+    },
     { name: 'cart-empty', route: 'Cart', link: '/cart' },
-    ...listStates(checkout, ['offline']),
+    { ...checkout, otherStates: ['offline'] },
+    { ...guestCheckout, name: 'checkout-loading', state: 'loading' },
+    { ...guestCheckout, name: 'checkout-error', state: 'error' },
+    {
+      ...guestCheckout,
+      name: 'checkout-guest',
+      state: 'guest',
+      prepareScreen: expireSessionAtCheckout,
+    },
     { ...checkout, name: 'checkout-delivery', prepareScreen: chooseDelivery },
     {
       ...checkout,
@@ -149,22 +211,36 @@ export default {
       name: 'delivery-pin',
       route: 'DeliveryPin',
       async prepareScreen(app) {
-        await chooseDelivery(app);
-        await app.page.getByText(app.t('checkout.pinRequiredPlaceholder')).click();
+        await openDeliveryPin(app);
         await app.page.getByTestId('map').click();
       },
     },
-    ...listStates({
+    {
+      ...checkout,
+      name: 'delivery-pin-denied',
+      route: 'DeliveryPin',
+      state: 'denied',
+      conditions: { locationPermission: 'denied' },
+      async prepareScreen(app) {
+        await openDeliveryPin(app);
+        await app.pressControl(app.t('map.useMyLocation'));
+      },
+    },
+    {
       name: 'order',
       route: 'Order',
       user: 'traveler',
       link: buildRecordLink('orders', { number: 'A-27' }),
-    }),
+      otherStates: [...QUERY_STATES, 'guest'],
+    },
     { ...newOrder, name: 'order-unpaid', link: buildOrderLink({}) },
+    qrOrder,
     {
-      ...newOrder,
-      name: 'order-qr',
-      link: buildOrderLink({ paymentMethod: 'bankQr', changes: [{ status: 'accepted' }] }),
+      ...qrOrder,
+      name: 'order-qr-denied',
+      state: 'denied',
+      conditions: { photoPermission: 'denied' },
+      prepareScreen: pressTranslated('payments.saveQr'),
     },
     {
       ...newOrder,
@@ -197,17 +273,15 @@ export default {
       link: async ({ server, user }) =>
         `/orders/${(await testStores.createOrder(user, await createLongContentStore(server))).id}`,
     },
-    ...listStates(orders),
-    { ...orders, name: 'orders-empty', user: createUser },
-    { ...orders, name: 'orders-guest', user: undefined },
+    { ...orders, otherStates: [...LIST_STATES, 'guest'] },
     {
       ...store,
       name: 'reservation-form',
       route: 'ReservationForm',
       link: buildStoreLink('연꽃 스파 Lotus Spa', '/reserve'),
-      prepareScreen: pressTranslated('reservations.tomorrow'),
+      otherStates: QUERY_STATES,
     },
-    ...listStates(reservation),
+    { ...reservation, otherStates: [...QUERY_STATES, 'guest'] },
     {
       ...reservation,
       name: 'reservation-requested',
@@ -220,8 +294,6 @@ export default {
       user: createUser,
       link: buildReservationLink({ status: 'declined', statusReason: 'fullyBooked' }),
     },
-    ...listStates(reservations),
-    { ...reservations, name: 'reservations-empty', user: createUser },
-    { ...reservations, name: 'reservations-guest', user: undefined },
+    { ...reservations, otherStates: [...LIST_STATES, 'guest'] },
   ],
 };
