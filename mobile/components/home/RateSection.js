@@ -1,15 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
+import { useIsOnline } from '../../hooks/useConnection.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useSavedPairs } from '../../state/currencyPairStore.js';
 import RatesQueryState from '../rates/RatesQueryState.js';
 import HorizontalScroller from '../ui/HorizontalScroller.js';
-import Illustration from '../ui/Illustration.js';
-import ListRow from '../ui/ListRow.js';
-import RowGroup from '../ui/RowGroup.js';
 import SectionHeader from '../ui/SectionHeader.js';
 import Skeleton from '../ui/Skeleton.js';
 import RateCard from './RateCard.js';
 import StripCard from './StripCard.js';
+import StripPlaceholder from './StripPlaceholder.js';
 
 const SKELETON_CARD_COUNT = 3;
 
@@ -30,6 +29,7 @@ function RateStripSkeleton() {
 export default function RateSection({ query }) {
   const { t } = useLocale();
   const navigation = useNavigation();
+  const isOnline = useIsOnline();
   const pinnedPairs = useSavedPairs().pairs.filter(({ isPinned }) => isPinned);
   const openExchange = (params) => navigation.navigate('Exchange', params);
 
@@ -46,26 +46,40 @@ export default function RateSection({ query }) {
     </HorizontalScroller>
   );
 
+  function renderContent() {
+    if (pinnedPairs.length === 0) {
+      return (
+        <StripPlaceholder
+          illustration="currency-exchange"
+          title={t('home.noPinnedPairsTitle')}
+          subtitle={t('home.noPinnedPairsMessage')}
+          onPress={openExchange}
+        />
+      );
+    }
+    if (!isOnline && !query.data) {
+      return (
+        <StripPlaceholder
+          illustration="airplane"
+          title={t('home.offlineTitle')}
+          subtitle={t('home.offlineMessage')}
+        />
+      );
+    }
+    return (
+      <RatesQueryState isCompact query={query} skeleton={<RateStripSkeleton />}>
+        {renderCards}
+      </RatesQueryState>
+    );
+  }
+
   return (
     <>
       <SectionHeader
         title={t('home.rates')}
         action={{ label: t('home.calculator'), onPress: openExchange }}
       />
-      {pinnedPairs.length > 0 ? (
-        <RatesQueryState isCompact query={query} skeleton={<RateStripSkeleton />}>
-          {renderCards}
-        </RatesQueryState>
-      ) : (
-        <RowGroup>
-          <ListRow
-            leading={<Illustration name="currency-exchange" />}
-            title={t('home.noPinnedPairsTitle')}
-            subtitle={t('home.noPinnedPairsMessage')}
-            onPress={openExchange}
-          />
-        </RowGroup>
-      )}
+      {renderContent()}
     </>
   );
 }

@@ -4,12 +4,10 @@ import { useLocale } from '../../hooks/useLocale.js';
 import { useSavedCities } from '../../services/weatherService.js';
 import Column from '../ui/Column.js';
 import HorizontalScroller from '../ui/HorizontalScroller.js';
-import Illustration from '../ui/Illustration.js';
-import ListRow from '../ui/ListRow.js';
-import RowGroup from '../ui/RowGroup.js';
 import SectionHeader from '../ui/SectionHeader.js';
 import WeatherCredit from '../weather/WeatherCredit.js';
 import CityWeatherCard from './CityWeatherCard.js';
+import StripPlaceholder from './StripPlaceholder.js';
 
 export default function WeatherSection() {
   const { t } = useLocale();
@@ -36,14 +34,12 @@ export default function WeatherSection() {
           <WeatherCredit style={styles.credit} />
         </Column>
       ) : (
-        <RowGroup>
-          <ListRow
-            leading={<Illustration name="sun-behind-cloud" />}
-            title={t('weather.noCitiesTitle')}
-            subtitle={t('weather.noCitiesMessage')}
-            onPress={openWeather}
-          />
-        </RowGroup>
+        <StripPlaceholder
+          illustration="sun-behind-cloud"
+          title={t('weather.noCitiesTitle')}
+          subtitle={t('weather.noCitiesMessage')}
+          onPress={openWeather}
+        />
       )}
     </>
   );

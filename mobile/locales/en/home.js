@@ -17,6 +17,8 @@ export default {
     calculator: 'Calculator',
     noPinnedPairsTitle: 'Keep your rates at hand',
     noPinnedPairsMessage: 'Star a pair in Exchange to see it here.',
+    offlineTitle: 'Rates arrive once you’re online',
+    offlineMessage: 'Entry Prep, Country Info and Emergency work without a connection.',
     weekForecast: '7 days',
     noForecast: 'No forecast',
   },

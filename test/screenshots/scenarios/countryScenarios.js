@@ -125,7 +125,12 @@ export default {
       link: '/admin/countries/KH',
       prepareScreen: openFormTab,
     },
-    { ...adminItems, name: 'admin-visa-rules', prepareScreen: openPart('visaRules') },
+    {
+      ...adminItems,
+      name: 'admin-visa-rules',
+      otherStates: ['offline'],
+      prepareScreen: openPart('visaRules'),
+    },
     {
       ...adminItems,
       name: 'admin-questions',

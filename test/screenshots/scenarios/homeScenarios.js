@@ -44,6 +44,7 @@ export default {
         }),
     },
     { ...HOME, ...STALE, name: 'home-stale' },
+    { ...HOME, name: 'home-never-online', conditions: { connectionType: 'none' } },
 
     { ...EXCHANGE, name: 'exchange', otherStates: ['loading', 'error'] },
     { ...EXCHANGE, ...STALE, name: 'exchange-stale' },
