@@ -21,7 +21,7 @@ const TILE_BY_CATEGORY = {
   rides: { name: 'taxi', gradient: 'mint' },
   delivery: { name: 'motor-scooter', gradient: 'peach' },
   maps: { name: 'world-map', gradient: 'mint' },
-  translation: { name: 'speaking-head', gradient: 'lavender' },
+  translation: { name: 'globe-showing-asia-australia', gradient: 'lavender' },
   messenger: { name: 'speech-balloon', gradient: 'sky' },
   stays: { name: 'hotel', gradient: 'sand' },
   tickets: { name: 'luggage', gradient: 'peach' },

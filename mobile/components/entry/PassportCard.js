@@ -35,7 +35,7 @@ export default function PassportCard({ passport, trailing }) {
         <Row style={styles.holder}>
           <Flag countryCode={toAlpha2Code(passport.nationality)} size={38} />
           <Column gap="xxs" flex={1}>
-            <AppText variant="subheading" color="onDark">
+            <AppText variant="subheading" color="onDark" numberOfLines={2}>
               {formatPassportName(passport)}
             </AppText>
             <AppText variant="caption" color="onDark">

@@ -1,5 +1,6 @@
 import { DESTINATION_COUNTRY_CODES } from '@majung/common/rules/countryNames.js';
 import { useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { useCountryOptions } from '../../hooks/useCountryOptions.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import ChipField from '../form/ChipField.js';
@@ -24,7 +25,7 @@ export default function TripFields({ form }) {
     name: ['arrivalDate', 'departureDate'],
   });
   const destinationOptions = useCountryOptions(DESTINATION_COUNTRY_CODES).map(
-    ({ searchNames, ...chipOption }) => chipOption,
+    ({ searchNames, ...chipOption }) => ({ ...chipOption, style: styles.destinationChip }),
   );
   const getFieldProps = (name) => ({ control, name, label: t(`trip.${name}`) });
   const clearDepartureDate = () => setValue('departureDate', '', { shouldDirty: true });
@@ -77,3 +78,7 @@ export default function TripFields({ form }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  destinationChip: { flexBasis: '40%', flexGrow: 1, justifyContent: 'flex-start' },
+});

@@ -6,8 +6,10 @@ import { useSettingsUpdate } from '../../services/accountService.js';
 import { useActiveTripStatus } from '../../services/tripService.js';
 import { useSettings } from '../../state/settingsStore.js';
 import { spacing } from '../../theme/index.js';
+import AppText from '../ui/AppText.js';
 import Button from '../ui/Button.js';
 import Card from '../ui/Card.js';
+import Column from '../ui/Column.js';
 import Row from '../ui/Row.js';
 import Tag from '../ui/Tag.js';
 import Touchable from '../ui/Touchable.js';
@@ -53,7 +55,14 @@ export default function TripStatusCard() {
     <Card gap="md">
       <Touchable style={styles.summary} onPress={() => navigation.navigate('EntryPrep')}>
         <TripHeading status={status} icon="chevron-forward" />
-        {phase === 'staying' && stayProgress && <StayProgress progress={stayProgress} />}
+        {phase === 'staying' && stayProgress && (
+          <Column gap="none">
+            <AppText variant="caption" color="textSecondary">
+              {locale.t('stay.title')}
+            </AppText>
+            <StayProgress progress={stayProgress} />
+          </Column>
+        )}
         {isEntryAhead && (
           <Row wraps>
             <Tag {...getPassportTag(locale.t, status)} />

@@ -89,7 +89,7 @@ export default {
     copyField: '{{label}} 복사',
     copyAnswer: '내 답변 복사',
     portalLabel: '영문 항목명',
-    unconfirmedWording: '사이트의 실제 표현은 미확인이에요. 가장 가까운 항목을 골라 주세요.',
+    unconfirmedWording: '사이트의 실제 표현은 확인하지 못했어요. 가장 가까운 항목을 골라 주세요.',
     facts: {
       window: '제출 시기',
       exemption: '제출 대상',
@@ -191,7 +191,7 @@ export default {
     prepareForm: '신고서 답변 준비하기',
     filing: {
       notOpen: '{{date}}부터 신고 가능',
-      open: '지금 신고할 수 있어요',
+      open: '지금 입국 신고 가능',
       closed: '신고 기록 없음',
       complete: '더 낼 신고서가 없어요',
     },
