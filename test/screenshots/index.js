@@ -58,9 +58,10 @@ const groups = await loadScenarioGroups();
 if (groupNames.length === 0) reportProblems(listCoverageGaps(groups));
 if (!options['skip-build']) await buildPreview();
 
-const pendingGroups = groups.filter(
-  ({ name }) => groupNames.length === 0 || groupNames.includes(name),
-);
+// The largest groups start first, so that no worker is left with one at the end.
+const pendingGroups = groups
+  .filter(({ name }) => groupNames.length === 0 || groupNames.includes(name))
+  .sort((a, b) => b.scenarios.length - a.scenarios.length);
 async function capturePendingGroups() {
   while (pendingGroups.length > 0) await captureGroup(pendingGroups.shift());
 }

@@ -74,9 +74,13 @@ export function listUnlabeledControls() {
 
 export function areImagesLoaded() {
   const isOnScreen = (image) => {
-    const { top, bottom, left } = image.getBoundingClientRect();
+    const { top, bottom, left, right } = image.getBoundingClientRect();
     return (
-      image.checkVisibility() && bottom > 0 && top < window.innerHeight && left < window.innerWidth
+      image.checkVisibility() &&
+      bottom > 0 &&
+      top < window.innerHeight &&
+      right > 0 &&
+      left < window.innerWidth
     );
   };
   return [...document.images].filter(isOnScreen).every((image) => image.complete);
