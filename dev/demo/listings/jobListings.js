@@ -104,4 +104,22 @@ export default [
       hasWorkPermitSupport: true,
     },
   },
+  {
+    author: 'noy',
+    ageHours: 14,
+    favoriteCount: 2,
+    pictures: [{ illustrations: ['hot-beverage'], palette: 'mint' }],
+    fields: {
+      ...VIENTIANE,
+      neighborhood: 'Sisattanak',
+      title: 'Café manager, Korean or English',
+      body: 'Lead a team of five and order from our roaster. Five days a week, 7 AM to 4 PM. Come by for a coffee and meet the team first.',
+      price: '14000000',
+      payPeriod: 'month',
+      jobKind: 'hiring',
+      employer: 'Dok Champa Coffee',
+      workplace: 'Near Wat Si Muang',
+      hasWorkPermitSupport: true,
+    },
+  },
 ];

@@ -102,4 +102,20 @@ export default [
     daysUntilStart: 5,
     attendees: ['linh', 'doyun'],
   },
+  {
+    author: 'sujin',
+    ageHours: 6,
+    favoriteCount: 4,
+    pictures: [{ illustrations: ['bicycle'], palette: 'peach' }],
+    fields: {
+      ...VIENTIANE,
+      title: '메콩강변 노을 자전거',
+      body: '강변길을 한 시간쯤 천천히 달리고 야시장에서 저녁을 먹어요. 자전거는 공원 앞에서 빌릴 수 있어요.',
+      time: '17:00',
+      venue: '짜오 아누웡 공원',
+      capacity: 8,
+    },
+    daysUntilStart: 6,
+    attendees: ['noy'],
+  },
 ];

@@ -108,4 +108,23 @@ export default [
       transmission: 'automatic',
     },
   },
+  {
+    author: 'noy',
+    ageHours: 27,
+    favoriteCount: 3,
+    pictures: [{ illustrations: ['automobile'], palette: 'lemon' }],
+    fields: {
+      ...VIENTIANE,
+      neighborhood: 'Xaysetha',
+      title: '2017 Kia Picanto, easy to park',
+      body: 'Driven only in town. The road tax and inspection are paid for this year, and I will go with you to transfer the papers.',
+      price: '135000000',
+      make: 'Kia',
+      model: 'Picanto',
+      year: 2017,
+      mileageKm: 71000,
+      fuel: 'gasoline',
+      transmission: 'automatic',
+    },
+  },
 ];
