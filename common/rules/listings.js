@@ -1,7 +1,8 @@
 import { DESTINATION_CITIES } from '../content/cities.js';
 import { MAIN_CITIES } from '../content/countries/mainCities.js';
 import { LISTING_SECTIONS } from '../content/listingSections.js';
-import { getZonedInstant } from './timeZones.js';
+import { countDaysBetween } from './dates.js';
+import { getZonedDate, getZonedInstant } from './timeZones.js';
 
 /** Returns the fields of the listing's section that its other values do not exclude. */
 export function listApplicableFields(listing) {
@@ -39,6 +40,11 @@ export function getListingTimeZone({ countryCode }) {
 export function getMeetupStart(meetup) {
   if (!meetup.date) return null;
   return getZonedInstant(meetup.date, meetup.time ?? '23:59', getListingTimeZone(meetup));
+}
+
+/** Counts calendar days in the meetup's time zone. */
+export function countDaysUntilMeetup(meetup, now) {
+  return countDaysBetween(getZonedDate(now, getListingTimeZone(meetup)), meetup.date);
 }
 
 /** Returns the listing's status, or `started` or `full` for an active meetup that takes nobody. */

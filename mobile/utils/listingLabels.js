@@ -1,5 +1,9 @@
 // `locale` is the result of `useLocale`.
-import { findListingCity, listApplicableFields } from '@majung/common/rules/listings.js';
+import {
+  countDaysUntilMeetup,
+  findListingCity,
+  listApplicableFields,
+} from '@majung/common/rules/listings.js';
 import { formatPrice } from '@majung/common/rules/money.js';
 import { joinLabels } from './joinLabels.js';
 
@@ -71,6 +75,14 @@ export function formatListingPrice(t, listing) {
 
 export function getCityName({ language }, listing) {
   return findListingCity(listing)?.name[language];
+}
+
+/** Returns nothing for a meetup without a date, or one whose day has passed. */
+export function formatMeetupCountdown(t, meetup, now) {
+  if (!meetup.date) return undefined;
+  const dayCount = countDaysUntilMeetup(meetup, now);
+  if (dayCount < 0) return undefined;
+  return dayCount === 1 ? t('meetup.tomorrow') : t('meetup.countdown', { count: dayCount });
 }
 
 export function formatAttendance(t, { attendeeCount, capacity }) {

@@ -20,6 +20,13 @@ export default function AuthorActions({ listing, now, disabled }) {
     value,
     label: getSectionText(t, listing.type, `statuses.${value}`),
   }));
+  const mainAction =
+    listing.chatCount > 0
+      ? { label: t('listings.viewChats'), onPress: () => navigation.navigate('Chats') }
+      : {
+          label: t('listingForm.editTitle'),
+          onPress: () => navigation.navigate('ListingEdit', { id: listing.id }),
+        };
 
   function handleStatusSelect(status) {
     listingUpdate.mutate({ status }, { onSuccess: () => showToast(t('listings.statusChanged')) });
@@ -39,12 +46,7 @@ export default function AuthorActions({ listing, now, disabled }) {
       {listing.type === 'meetup' ? (
         <MeetupButton flex={1} isSmall meetup={listing} now={now} disabled={disabled} />
       ) : (
-        <Button
-          flex={1}
-          isSmall
-          label={t('listings.viewChats')}
-          onPress={() => navigation.navigate('Chats')}
-        />
+        <Button flex={1} isSmall {...mainAction} />
       )}
       {statusSheet.isOpen && (
         <OptionSheet

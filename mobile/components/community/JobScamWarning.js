@@ -1,5 +1,4 @@
 import { CONSULAR_CALL_CENTER } from '@majung/common/content/countries/consularCallCenter.js';
-import { findJobScamSignals } from '@majung/common/rules/jobScamSignals.js';
 import { StyleSheet } from 'react-native';
 import { useExternalActions } from '../../hooks/useExternalActions.js';
 import { useLocale } from '../../hooks/useLocale.js';
@@ -10,13 +9,11 @@ import Column from '../ui/Column.js';
 import Illustration from '../ui/Illustration.js';
 import Row from '../ui/Row.js';
 
-/** Renders nothing for a listing without signals, because no listing may be labelled safe. */
-export default function JobScamWarning({ listing }) {
+/** `signals` is a result of `findJobScamSignals`. */
+export default function JobScamWarning({ signals }) {
   const { t } = useLocale();
   const { dialNumber } = useExternalActions();
   const { number } = CONSULAR_CALL_CENTER;
-  const signals = findJobScamSignals(listing);
-  if (signals.length === 0) return null;
 
   return (
     <Column gap="md" style={styles.warning}>

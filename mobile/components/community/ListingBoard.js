@@ -74,6 +74,7 @@ export default function ListingBoard({ type }) {
       <ListingList
         // A new result starts at the top.
         key={JSON.stringify(parameters)}
+        type={type}
         query={query}
         hasAd={!isFiltered}
         emptyState={isFiltered ? noResultsState : emptySectionState}

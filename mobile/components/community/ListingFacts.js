@@ -8,9 +8,9 @@ import Column from '../ui/Column.js';
 import Row from '../ui/Row.js';
 
 // ListingHeading shows these.
-const HEADING_FIELD_NAMES = ['price', 'payPeriod', 'topic'];
+const HEADING_FIELD_NAMES = ['price', 'payPeriod', 'topic', 'jobKind'];
 
-/** The section's own fields, in two columns. */
+/** The section's own fields, in two columns. A long value takes a whole line. */
 export default function ListingFacts({ listing }) {
   const locale = useLocale();
   const formatEquivalent = useHomeCurrencyEquivalent();
@@ -48,5 +48,5 @@ export default function ListingFacts({ listing }) {
 
 const styles = StyleSheet.create({
   table: { padding: spacing.sm, borderRadius: radii.card, backgroundColor: colors.background },
-  fact: { width: '50%', padding: spacing.sm },
+  fact: { minWidth: '50%', maxWidth: '100%', padding: spacing.sm },
 });

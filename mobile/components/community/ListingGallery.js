@@ -9,9 +9,7 @@ import PhotoViewer from '../media/PhotoViewer.js';
 import AppText from '../ui/AppText.js';
 import Touchable from '../ui/Touchable.js';
 
-const ASPECT_RATIO = 5 / 4;
-
-export default function ListingGallery({ photos, style }) {
+export default function ListingGallery({ photos, aspectRatio, style }) {
   const { t } = useLocale();
   const { width } = useWindowDimensions();
   const [currentIndex, setCurrentIndex] = useState(0);
@@ -22,7 +20,7 @@ export default function ListingGallery({ photos, style }) {
       aria-label={t('media.photoPosition', { number: index + 1, total: photos.length })}
       onPress={viewer.open}
     >
-      <MediaImage media={item} variant="file" style={{ width, height: width / ASPECT_RATIO }} />
+      <MediaImage media={item} variant="file" style={{ width, height: width / aspectRatio }} />
     </Touchable>
   );
 

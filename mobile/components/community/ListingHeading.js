@@ -5,9 +5,9 @@ import AppText from '../ui/AppText.js';
 import Column from '../ui/Column.js';
 import Row from '../ui/Row.js';
 import ListingCounts from './ListingCounts.js';
+import ListingKindTag from './ListingKindTag.js';
 import ListingPrice from './ListingPrice.js';
 import ListingStatusTag from './ListingStatusTag.js';
-import TopicTag from './TopicTag.js';
 
 export default function ListingHeading({ listing, now }) {
   const locale = useLocale();
@@ -19,8 +19,12 @@ export default function ListingHeading({ listing, now }) {
   return (
     <Column>
       <Row gap="xs">
-        <TopicTag topic={listing.topic} />
-        <ListingStatusTag listing={listing} now={now} showsActive={!listing.topic} />
+        <ListingKindTag listing={listing} />
+        <ListingStatusTag
+          listing={listing}
+          now={now}
+          showsActive={!listing.topic && !listing.jobKind}
+        />
       </Row>
       <AppText variant="title" role="heading" selectable>
         {listing.title}

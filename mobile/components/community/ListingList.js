@@ -8,11 +8,11 @@ import { joinLabels } from '../../utils/joinLabels.js';
 import { getCityName } from '../../utils/listingLabels.js';
 import AdBanner from '../ads/AdBanner.js';
 import Column from '../ui/Column.js';
-import ListSkeleton from '../ui/ListSkeleton.js';
 import PagedList from '../ui/PagedList.js';
 import Touchable from '../ui/Touchable.js';
+import ListingListSkeleton from './ListingListSkeleton.js';
 import JobRow from './rows/JobRow.js';
-import MarketRow, { MARKET_THUMBNAIL_SIZE } from './rows/MarketRow.js';
+import MarketRow from './rows/MarketRow.js';
 import MeetupRow from './rows/MeetupRow.js';
 import TravelInfoRow from './rows/TravelInfoRow.js';
 
@@ -26,8 +26,8 @@ const ROW_BY_TYPE = {
   secondHand: MarketRow,
 };
 
-/** A PagedList of listings from any sections. With `hasAd`, it holds one ad. */
-export default function ListingList({ hasAd, ...listProps }) {
+/** A PagedList of listings from the section `type`, or from any. With `hasAd`, it holds one ad. */
+export default function ListingList({ type, hasAd, ...listProps }) {
   const locale = useLocale();
   const navigation = useNavigation();
   const now = useNow();
@@ -63,7 +63,7 @@ export default function ListingList({ hasAd, ...listProps }) {
         renderItem={renderListing}
         getItemType={(listing) => listing.type}
         keyboardDismissMode="on-drag"
-        skeleton={<ListSkeleton thumbnailSize={MARKET_THUMBNAIL_SIZE} />}
+        skeleton={<ListingListSkeleton type={type} />}
         errorTitle={locale.t('listings.listErrorTitle')}
         {...listProps}
       />

@@ -9,6 +9,8 @@ const TONE_BY_AVAILABILITY = { active: 'primary', reserved: 'strong' };
 export default function ListingStatusTag({ listing, now, showsActive }) {
   const { t } = useLocale();
   const availability = getAvailability(listing, now);
+  if (listing.moderationState === 'hidden')
+    return <Tag tone="warning" icon="eye-off-outline" label={t('listings.underReview')} />;
   if (availability === 'active' && !showsActive) return null;
   return (
     <Tag

@@ -1,24 +1,20 @@
 import { getAvailability } from '@majung/common/rules/listings.js';
-import { useNavigation } from '@react-navigation/native';
 import { useDisclosure } from '../../hooks/useDisclosure.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import ConfirmationSheet from '../../modals/ConfirmationSheet.js';
 import { useMeetupExit } from '../../services/listingService.js';
 import { useAccountId } from '../../state/storeHooks.js';
 import { formatAttendance } from '../../utils/listingLabels.js';
-import Avatar from '../ui/Avatar.js';
 import Button from '../ui/Button.js';
 import Column from '../ui/Column.js';
 import OfflineNotice from '../ui/OfflineNotice.js';
 import ProgressBar from '../ui/ProgressBar.js';
-import Row from '../ui/Row.js';
 import SectionHeader from '../ui/SectionHeader.js';
 import Tag from '../ui/Tag.js';
-import Touchable from '../ui/Touchable.js';
+import MeetupAttendees from './MeetupAttendees.js';
 
 export default function MeetupAttendance({ meetup, now }) {
   const { t } = useLocale();
-  const navigation = useNavigation();
   const isHost = useAccountId() === meetup.authorId;
   const meetupExit = useMeetupExit(meetup.id);
   const exitSheet = useDisclosure();
@@ -37,17 +33,7 @@ export default function MeetupAttendance({ meetup, now }) {
       {capacity !== null && (
         <ProgressBar progress={attendeeCount / capacity} label={attendanceText} />
       )}
-      <Row wraps>
-        {meetup.attendees.map((attendee) => (
-          <Touchable
-            key={attendee.id}
-            aria-label={t('profile.open', { name: attendee.displayName })}
-            onPress={() => navigation.navigate('PublicProfile', { id: attendee.id })}
-          >
-            <Avatar user={attendee} />
-          </Touchable>
-        ))}
-      </Row>
+      <MeetupAttendees meetup={meetup} />
       {meetup.isAttending && !isHost && (
         <Button
           isSmall

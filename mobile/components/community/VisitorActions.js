@@ -37,7 +37,7 @@ export default function VisitorActions({ listing, now, disabled }) {
         flex={1}
         isSmall={isMeetup}
         variant={isMeetup ? 'secondary' : 'primary'}
-        label={t('listings.chat')}
+        label={t(isMeetup ? 'meetup.askHost' : 'listings.chat')}
         isLoading={isOpening}
         disabled={disabled}
         onPress={() => openChat({ listingId: listing.id })}

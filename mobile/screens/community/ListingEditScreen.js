@@ -1,7 +1,7 @@
 import { buildFormValues } from '../../components/community/form/formValues.js';
 import ListingForm from '../../components/community/form/ListingForm.js';
-import ListingSkeleton from '../../components/community/ListingSkeleton.js';
 import DiscardGuard from '../../components/form/DiscardGuard.js';
+import FormSkeleton from '../../components/form/FormSkeleton.js';
 import EmptyState from '../../components/ui/EmptyState.js';
 import QueryState from '../../components/ui/QueryState.js';
 import Screen from '../../components/ui/Screen.js';
@@ -40,11 +40,7 @@ export default function ListingEditScreen({ navigation, route }) {
   return (
     <Screen title={t('listingForm.editTitle')} background="surface">
       <SignInGate reason={t('listings.guestReasons.myListings')}>
-        <QueryState
-          query={query}
-          skeleton={<ListingSkeleton />}
-          errorTitle={t('listings.errorTitle')}
-        >
+        <QueryState query={query} skeleton={<FormSkeleton />} errorTitle={t('listings.errorTitle')}>
           {() => <EmptyState illustration="locked" title={t('errors.FORBIDDEN')} />}
         </QueryState>
       </SignInGate>

@@ -58,12 +58,19 @@ export default function ListingField({ form, field, values, now }) {
       return (
         <FormTextField
           inputMode={field.decimalCount > 0 ? 'decimal' : 'numeric'}
+          placeholder={t(`listingFields.${name}.placeholder`)}
           suffix={field.unit}
           hint={field.hasHint && t(`listingFields.${name}.hint`)}
           {...inputProps}
         />
       );
     default:
-      return <FormTextField autoCapitalize="words" {...inputProps} />;
+      return (
+        <FormTextField
+          autoCapitalize="words"
+          placeholder={t(`listingFields.${name}.placeholder`)}
+          {...inputProps}
+        />
+      );
   }
 }

@@ -60,7 +60,7 @@ export default function NewListingForm({ type }) {
   return (
     <ListingForm
       form={form}
-      title={getSectionText(t, type, 'name')}
+      title={t('listingForm.sectionTitle', { section: getSectionText(t, type, 'name') })}
       submitLabel={t('listingForm.publish')}
     >
       {isDraftRestored && (

@@ -5,6 +5,7 @@ import AppText from '../../ui/AppText.js';
 import Column from '../../ui/Column.js';
 import Row from '../../ui/Row.js';
 import Tag from '../../ui/Tag.js';
+import ListingKindTag from '../ListingKindTag.js';
 import ListingPrice from '../ListingPrice.js';
 import ListingStatusTag from '../ListingStatusTag.js';
 import ListingThumbnail from '../ListingThumbnail.js';
@@ -14,19 +15,13 @@ import RowFooter from './RowFooter.js';
 export default function JobRow({ listing, now, byline }) {
   const locale = useLocale();
   const { t } = locale;
-  const { jobKind, hasWorkPermitSupport } = listing;
   return (
     <Column gap="xs">
       <Row gap="card" align="flex-start">
         <Column flex={1} gap="xs">
           <Row gap="xs" wraps>
-            {jobKind && (
-              <Tag
-                tone={jobKind === 'hiring' ? 'primary' : 'info'}
-                label={t(`listingFields.jobKind.values.${jobKind}`)}
-              />
-            )}
-            {hasWorkPermitSupport && (
+            <ListingKindTag listing={listing} />
+            {listing.hasWorkPermitSupport && (
               <Tag tone="neutral" label={t('listingFields.hasWorkPermitSupport.label')} />
             )}
             {findJobScamSignals(listing).length > 0 && (
@@ -34,7 +29,7 @@ export default function JobRow({ listing, now, byline }) {
             )}
             <ListingStatusTag listing={listing} now={now} />
           </Row>
-          <AppText variant="bodyLarge" numberOfLines={2}>
+          <AppText variant="bodyLarge" weight="semibold" numberOfLines={2}>
             {listing.title}
           </AppText>
           <RowCaption text={formatListingSummary(locale, listing)} />

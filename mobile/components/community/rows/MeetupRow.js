@@ -1,7 +1,4 @@
-import { formatDatePattern } from '@majung/common/rules/dates.js';
-import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../../../hooks/useLocale.js';
-import { colors, radii, spacing } from '../../../theme/index.js';
 import { joinLabels } from '../../../utils/joinLabels.js';
 import {
   formatAttendance,
@@ -14,38 +11,16 @@ import Column from '../../ui/Column.js';
 import Row from '../../ui/Row.js';
 import Tag from '../../ui/Tag.js';
 import ListingStatusTag from '../ListingStatusTag.js';
-import ListingThumbnail from '../ListingThumbnail.js';
+import MeetupDateTile from '../MeetupDateTile.js';
 import RowCaption from './RowCaption.js';
 
-const TILE_SIZE = 60;
 const MAX_AVATAR_COUNT = 3;
-
-function MeetupDateTile({ date }) {
-  const { formatDate } = useLocale();
-  return (
-    <View style={styles.tile}>
-      <AppText variant="label" color="onPrimary" align="center" style={styles.month}>
-        {formatDate(date, 'month')}
-      </AppText>
-      <AppText variant="title" color="primaryDark" align="center">
-        {formatDatePattern(date, 'D')}
-      </AppText>
-      <AppText variant="label" color="primaryText" align="center">
-        {formatDate(date, 'weekday')}
-      </AppText>
-    </View>
-  );
-}
 
 export default function MeetupRow({ listing, now }) {
   const locale = useLocale();
   return (
     <Row gap="card" align="flex-start">
-      {listing.date ? (
-        <MeetupDateTile date={listing.date} />
-      ) : (
-        <ListingThumbnail type={listing.type} size={TILE_SIZE} />
-      )}
+      <MeetupDateTile date={listing.date} />
       <Column flex={1} gap="xs">
         <AppText variant="bodyLarge" weight="semibold" numberOfLines={2}>
           {listing.title}
@@ -67,18 +42,3 @@ export default function MeetupRow({ listing, now }) {
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  tile: {
-    width: TILE_SIZE,
-    paddingBottom: spacing.xs,
-    overflow: 'hidden',
-    borderRadius: radii.thumbnail,
-    backgroundColor: colors.primaryTint,
-  },
-  month: {
-    marginBottom: spacing.xxs,
-    paddingVertical: spacing.xs,
-    backgroundColor: colors.primary,
-  },
-});

@@ -2,9 +2,9 @@ import { joinLabels } from '../../../utils/joinLabels.js';
 import AppText from '../../ui/AppText.js';
 import Column from '../../ui/Column.js';
 import Row from '../../ui/Row.js';
+import ListingKindTag from '../ListingKindTag.js';
 import ListingStatusTag from '../ListingStatusTag.js';
 import ListingThumbnail from '../ListingThumbnail.js';
-import TopicTag from '../TopicTag.js';
 import RowFooter from './RowFooter.js';
 
 export default function TravelInfoRow({ listing, now, byline }) {
@@ -14,7 +14,7 @@ export default function TravelInfoRow({ listing, now, byline }) {
       <Row gap="card">
         <Column flex={1} gap="xs">
           <Row gap="xs">
-            <TopicTag topic={listing.topic} />
+            <ListingKindTag listing={listing} />
             <ListingStatusTag listing={listing} now={now} />
           </Row>
           <AppText variant="bodyLarge" weight="semibold" numberOfLines={2}>
