@@ -8,6 +8,7 @@ const TARGET_NAME_SQL = `CASE target_type
   WHEN 'user' THEN (SELECT display_name FROM users WHERE id = CAST(target_id AS uuid))
   WHEN 'word' THEN (SELECT word FROM flagged_words WHERE id = CAST(target_id AS uuid))
   WHEN 'ad' THEN (SELECT title ->> :language FROM ads WHERE id = CAST(target_id AS uuid))
+  WHEN 'business' THEN (SELECT name FROM businesses WHERE id = CAST(target_id AS uuid))
 END AS target_name`;
 
 export async function insertAuditEntry(database, entry) {

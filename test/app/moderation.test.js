@@ -108,7 +108,6 @@ test('an admin dismisses the reports about a hidden post', async () => {
 
 test('an added word appears in the word list', async () => {
   await launchApp(server, { user: admin, link: '/admin/words' });
-  await pressControl('Add a word');
   await enterText('Word or phrase', '대포통장');
   await pressControl('Add');
   expect(await screen.findByRole('button', { name: 'Remove 대포통장' })).toBeVisible();
@@ -121,4 +120,13 @@ test('an ad made in the editor appears on Home with its label', async () => {
   await enterText('Link', 'https://example.com/gimbap');
   await pressControl('Save');
   expect(await screen.findByRole('link', { name: /Fresh gimbap/ })).toHaveTextContent(/Ad$/);
+});
+
+test('the ad editor refuses a path that opens no screen', async () => {
+  await launchApp(server, { user: admin, link: '/admin/ads/new' });
+  await enterText('Headline in Korean', '오늘의 김밥');
+  await enterText('Headline in English', 'Fresh gimbap');
+  await enterText('Link', '/gimbap');
+  await pressControl('Save');
+  expect(await screen.findByText('The app has no screen at this path.')).toBeVisible();
 });

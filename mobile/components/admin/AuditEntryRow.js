@@ -3,21 +3,26 @@ import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../../hooks/useLocale.js';
 import { spacing } from '../../theme/index.js';
 import { getUserName } from '../../utils/chatLabels.js';
-import IllustratedAvatar from '../chat/IllustratedAvatar.js';
+import { joinLabels } from '../../utils/joinLabels.js';
 import AppText from '../ui/AppText.js';
 import Chevron from '../ui/Chevron.js';
 import Column from '../ui/Column.js';
+import IllustrationTile from '../ui/IllustrationTile.js';
 import Row from '../ui/Row.js';
 import Touchable from '../ui/Touchable.js';
 
-const ILLUSTRATION_BY_TARGET_TYPE = {
-  reportCase: 'triangular-flag',
-  user: 'shield',
-  word: 'magnifying-glass-tilted-left',
-  ad: 'megaphone',
-  business: 'convenience-store',
-  feedback: 'closed-mailbox-with-raised-flag',
-  job: 'wrench',
+const DEFAULT_ARTWORK = { name: 'memo', gradient: 'sand' };
+const ARTWORK_BY_TARGET_TYPE = {
+  reportCase: { name: 'triangular-flag', gradient: 'peach' },
+  user: { name: 'shield', gradient: 'peach' },
+  word: { name: 'magnifying-glass-tilted-left', gradient: 'sand' },
+  ad: { name: 'megaphone', gradient: 'sky' },
+  business: { name: 'convenience-store', gradient: 'lavender' },
+  feedback: { name: 'closed-mailbox-with-raised-flag', gradient: 'sky' },
+  job: { name: 'wrench', gradient: 'mint' },
+  feed: { name: 'satellite-antenna', gradient: 'mint' },
+  country: { name: 'globe-showing-asia-australia', gradient: 'sky' },
+  appLink: { name: 'mobile-phone', gradient: 'lavender' },
 };
 
 function getTargetName({ t, language }, { targetType, targetId, targetName }) {
@@ -37,17 +42,18 @@ export default function AuditEntryRow({ entry, onPress }) {
   return (
     <Container onPress={onPress}>
       <Row gap="md" style={styles.row}>
-        <IllustratedAvatar
-          illustration={ILLUSTRATION_BY_TARGET_TYPE[targetType] ?? 'memo'}
-          size={44}
-        />
+        <IllustrationTile {...(ARTWORK_BY_TARGET_TYPE[targetType] ?? DEFAULT_ARTWORK)} size={44} />
         <Column gap="xxs" flex={1}>
-          <AppText variant="bodyStrong">{label}</AppText>
-          {Boolean(targetName) && <AppText numberOfLines={2}>{targetName}</AppText>}
+          <AppText variant="bodyStrong" numberOfLines={2}>
+            {targetName ?? label}
+          </AppText>
           <AppText variant="caption" color="textSecondary">
-            {`${getUserName(t, admin)} · ${formatInstant(createdAt)}`}
+            {joinLabels([targetName && label, getUserName(t, admin)])}
           </AppText>
         </Column>
+        <AppText variant="caption" color="textSecondary">
+          {formatInstant(createdAt, 'time')}
+        </AppText>
         {onPress && <Chevron />}
       </Row>
     </Container>

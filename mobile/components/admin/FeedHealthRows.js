@@ -5,8 +5,8 @@ import ListRow from '../ui/ListRow.js';
 import QueryState from '../ui/QueryState.js';
 import Row from '../ui/Row.js';
 import RowGroup from '../ui/RowGroup.js';
-import Skeleton from '../ui/Skeleton.js';
 import ImportFeedStatusTag from './ImportFeedStatusTag.js';
+import RowGroupSkeleton from './RowGroupSkeleton.js';
 
 const ICON_BY_KIND = { rates: 'swap-horizontal-outline', weather: 'partly-sunny-outline' };
 
@@ -15,7 +15,7 @@ export default function FeedHealthRows({ query, onPress }) {
   const { t, formatAge } = useLocale();
   const now = useNow();
   return (
-    <QueryState isCompact query={query} skeleton={<Skeleton height={112} radius="card" />}>
+    <QueryState isCompact query={query} skeleton={<RowGroupSkeleton rowCount={2} />}>
       {({ items }) => (
         <RowGroup>
           {items.map(({ kind, status, lastSuccessAt }) => (

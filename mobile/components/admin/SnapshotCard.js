@@ -1,51 +1,40 @@
 import { useLocale } from '../../hooks/useLocale.js';
-import { getUserName } from '../../utils/chatLabels.js';
 import AppText from '../ui/AppText.js';
+import Avatar from '../ui/Avatar.js';
 import Card from '../ui/Card.js';
 import Column from '../ui/Column.js';
-import Divider from '../ui/Divider.js';
-import ListRow from '../ui/ListRow.js';
-import Notice from '../ui/Notice.js';
+import Row from '../ui/Row.js';
+import Tag from '../ui/Tag.js';
 import SnapshotMedia from './SnapshotMedia.js';
 
-function ReportRow({ report: { reason, reporter, note, createdAt } }) {
-  const { t, formatInstant } = useLocale();
-  const isAutomatic = reason === 'wordList';
-  const reporterName = isAutomatic ? t('admin.reports.automatic') : getUserName(t, reporter);
-  return (
-    <Column gap="xs">
-      <Divider />
-      <ListRow
-        icon="flag-outline"
-        title={t(`reports.reasons.${reason}`)}
-        subtitle={`${reporterName} · ${formatInstant(createdAt)}`}
-      />
-      {note && (
-        <Notice icon={isAutomatic ? 'text-outline' : 'chatbox-ellipses-outline'} message={note} />
-      )}
-    </Column>
-  );
-}
-
-/** One version of the reported content, with the `reports` that were sent about it. */
-export default function SnapshotCard({ reports }) {
+/** One version of the reported content. Ads and bundled phrases have no `author`. */
+export default function SnapshotCard({ snapshot: { title, text, media }, author }) {
   const { t } = useLocale();
-  const { title, text, media } = reports[0].snapshot;
+  // The title of a profile's snapshot is its owner's name.
+  const hasTitle = Boolean(title) && title !== author?.displayName;
   return (
-    <Card>
-      <AppText variant="captionStrong" color="primaryText">
-        {t('admin.reports.snapshot')}
-      </AppText>
-      {media.length > 0 && <SnapshotMedia media={media} />}
-      {Boolean(title) && (
+    <Card gap="md">
+      <Row gap="md">
+        {author && <Avatar user={author} size={38} />}
+        <Column flex={1} gap="none">
+          {author && <AppText variant="bodyStrong">{author.displayName}</AppText>}
+          <AppText variant="caption" color="textSecondary">
+            {t('admin.reports.snapshot')}
+          </AppText>
+        </Column>
+        {author?.isSuspended && <Tag tone="danger" label={t('admin.suspensions.tag')} />}
+      </Row>
+      {hasTitle && (
         <AppText variant="subheading" selectable>
           {title}
         </AppText>
       )}
-      {Boolean(text) && <AppText selectable>{text}</AppText>}
-      {reports.map((report) => (
-        <ReportRow key={report.id} report={report} />
-      ))}
+      {Boolean(text) && (
+        <AppText variant="bodyLarge" selectable>
+          {text}
+        </AppText>
+      )}
+      {media.length > 0 && <SnapshotMedia media={media} />}
     </Card>
   );
 }

@@ -13,6 +13,7 @@ import FormTextField from '../form/FormTextField.js';
 import OptionField from '../form/OptionField.js';
 import PhotoField from '../media/PhotoField.js';
 import RowGroup from '../ui/RowGroup.js';
+import SectionHeader from '../ui/SectionHeader.js';
 import SwitchRow from '../ui/SwitchRow.js';
 import AdCard from './AdCard.js';
 
@@ -40,6 +41,10 @@ export default function AdFields({ control, onUploadingChange }) {
   const hasPhoto = useWatch({ control, name: 'mediaIds' }).length > 0;
   const buildOptions = (section, values) =>
     values.map((value) => ({ value, label: t(`admin.ads.${section}.${value}`) }));
+  const illustrationOptions = buildOptions('illustrations', AD_ILLUSTRATIONS).map((option) => ({
+    ...option,
+    illustration: option.value,
+  }));
   const getFieldProps = (name) => ({ control, name, label: t(`admin.ads.fields.${name}`) });
 
   return (
@@ -54,12 +59,35 @@ export default function AdFields({ control, onUploadingChange }) {
           title={t('admin.ads.fields.active')}
         />
       </RowGroup>
+      <FormField
+        component={ChipField}
+        {...getFieldProps('background')}
+        isScrollable
+        options={buildOptions('backgrounds', AD_BACKGROUNDS)}
+      />
+      {!hasPhoto && (
+        <FormField
+          component={ChipField}
+          {...getFieldProps('illustration')}
+          isScrollable
+          options={illustrationOptions}
+        />
+      )}
+      <FormField
+        component={PhotoField}
+        {...getFieldProps('mediaIds')}
+        maxCount={1}
+        onBusyChange={onUploadingChange}
+      />
+      <SectionHeader title={t('admin.ads.textSection')} />
       {TEXT_FIELD_NAMES.map((name) => (
         <FormTextField key={name} {...getFieldProps(name)} />
       ))}
+      <SectionHeader title={t('admin.ads.deliverySection')} />
       <FormTextField
         {...getFieldProps('targetUrl')}
         hint={t('admin.ads.targetHint')}
+        placeholder="https://"
         inputMode="url"
         autoCapitalize="none"
         autoCorrect={false}
@@ -74,27 +102,6 @@ export default function AdFields({ control, onUploadingChange }) {
         {...getFieldProps('countryCode')}
         options={[{ value: null, label: t('admin.ads.allCountries') }, ...countryOptions]}
       />
-      <FormField
-        component={ChipField}
-        {...getFieldProps('background')}
-        options={buildOptions('backgrounds', AD_BACKGROUNDS)}
-      />
-      <FormField
-        component={PhotoField}
-        {...getFieldProps('mediaIds')}
-        maxCount={1}
-        onBusyChange={onUploadingChange}
-      />
-      {!hasPhoto && (
-        <FormField
-          component={ChipField}
-          {...getFieldProps('illustration')}
-          options={buildOptions('illustrations', AD_ILLUSTRATIONS).map((option) => ({
-            ...option,
-            illustration: option.value,
-          }))}
-        />
-      )}
     </>
   );
 }

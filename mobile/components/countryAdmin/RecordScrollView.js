@@ -1,5 +1,5 @@
 import { useCountryRecords } from '../../services/countryAdminService.js';
-import ListSkeleton from '../ui/ListSkeleton.js';
+import RowGroupSkeleton from '../admin/RowGroupSkeleton.js';
 import QueryState from '../ui/QueryState.js';
 import ScreenScrollView from '../ui/ScreenScrollView.js';
 
@@ -7,7 +7,14 @@ import ScreenScrollView from '../ui/ScreenScrollView.js';
 export default function RecordScrollView({ collection, countryCode, children }) {
   const query = useCountryRecords(collection, countryCode);
   return (
-    <QueryState query={query} skeleton={<ListSkeleton thumbnailSize={44} thumbnailRadius="pill" />}>
+    <QueryState
+      query={query}
+      skeleton={
+        <ScreenScrollView>
+          <RowGroupSkeleton rowCount={6} />
+        </ScreenScrollView>
+      }
+    >
       {(records) => (
         <ScreenScrollView onRefresh={query.refetch}>{children(records)}</ScreenScrollView>
       )}

@@ -7,6 +7,9 @@ export default {
       leave: 'Go back',
     },
     home: {
+      headline_zero: 'Nothing is waiting for review',
+      headline_one: '1 item is waiting for you',
+      headline_other: '{{count, number}} items are waiting for you',
       openReportCount: 'Open reports',
       newFeedbackCount: 'New feedback',
       failedJobCount: 'Failed jobs',
@@ -23,7 +26,9 @@ export default {
       count_other: '{{count, number}} reports',
       hidden: 'Hidden',
       noText: 'No text',
-      author: 'Author',
+      openedAt: 'Waiting since {{time}}',
+      resolvedAt: 'Reviewed {{time}}',
+      history: 'Reports',
       automatic: 'Automatic check',
       snapshot: 'As it was reported',
       openTarget: 'See it as it is now',
@@ -79,9 +84,8 @@ export default {
     },
     words: {
       title: 'Word list',
-      add: 'Add a word',
       label: 'Word or phrase',
-      hint: 'New and edited content that contains it goes to the report queue, and stays visible. Case and spacing don’t matter.',
+      hint: 'New and edited content with one of these words goes to the report queue, and stays visible. Case and spacing don’t matter.',
       added: '“{{word}}” is on the list',
       remove: 'Remove {{word}}',
       removeTitle: 'Remove “{{word}}”?',
@@ -124,6 +128,8 @@ export default {
       paused: 'Paused',
       allCountries: 'All countries',
       previewTitle: 'Your headline',
+      textSection: 'Text',
+      deliverySection: 'Link and audience',
       targetHint: 'An https:// address, or a screen in the app such as /stores.',
       emptyTitle: 'No ads yet',
       emptyMessage: 'Ads appear on Home and between the items of long lists.',
@@ -194,6 +200,7 @@ export default {
   },
   validation: {
     flaggedWordTooShort: 'Use at least {{minimum}} letters or digits.',
+    adTargetUnknown: 'The app has no screen at this path.',
     adTargetInvalid: 'Start with https://, or with / for a screen in the app.',
   },
 };

@@ -7,6 +7,8 @@ export default {
       leave: '돌아가기',
     },
     home: {
+      headline_zero: '검토할 일이 없어요',
+      headline_other: '확인할 일이 {{count, number}}건 있어요',
       openReportCount: '검토할 신고',
       newFeedbackCount: '새 의견',
       failedJobCount: '실패한 작업',
@@ -22,7 +24,9 @@ export default {
       count: '신고 {{count, number}}건',
       hidden: '숨김 중',
       noText: '내용 없음',
-      author: '작성자',
+      openedAt: '{{time}} 접수',
+      resolvedAt: '{{time}} 처리',
+      history: '신고 내역',
       automatic: '자동 감지',
       snapshot: '신고 당시 내용',
       openTarget: '현재 내용 보기',
@@ -78,9 +82,8 @@ export default {
     },
     words: {
       title: '주의 단어',
-      add: '단어 추가하기',
       label: '단어 또는 문구',
-      hint: '이 단어가 들어간 새 글과 수정한 글은 공개된 채로 신고 관리에 올라와요. 대소문자와 띄어쓰기는 구분하지 않아요.',
+      hint: '주의 단어가 들어간 새 글과 수정한 글은 공개된 채로 신고 관리에 올라와요. 대소문자와 띄어쓰기는 구분하지 않아요.',
       added: '목록에 넣었어요: {{word}}',
       remove: '{{word}} 삭제',
       removeTitle: '‘{{word}}’ 단어를 뺄까요?',
@@ -122,6 +125,8 @@ export default {
       paused: '일시 중지',
       allCountries: '모든 국가',
       previewTitle: '광고 제목',
+      textSection: '문구',
+      deliverySection: '링크와 게재 대상',
       targetHint: 'https:// 주소나 /stores 같은 앱 화면 경로를 넣어 주세요.',
       emptyTitle: '아직 광고가 없어요',
       emptyMessage: '광고는 홈과 긴 목록 사이에 보여요.',
@@ -189,6 +194,7 @@ export default {
   },
   validation: {
     flaggedWordTooShort: '글자나 숫자를 {{minimum}}자 이상 입력해 주세요.',
+    adTargetUnknown: '앱에 없는 화면 경로예요.',
     adTargetInvalid: 'https:// 주소나 /로 시작하는 앱 화면 경로를 입력해 주세요.',
   },
 };

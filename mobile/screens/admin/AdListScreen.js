@@ -2,6 +2,7 @@ import { getCountryName } from '@majung/common/rules/countryNames.js';
 import AdminScreen from '../../components/admin/AdminScreen.js';
 import AdCard from '../../components/ads/AdCard.js';
 import Card from '../../components/ui/Card.js';
+import CardListSkeleton from '../../components/ui/CardListSkeleton.js';
 import Chevron from '../../components/ui/Chevron.js';
 import HeaderButton from '../../components/ui/HeaderButton.js';
 import PagedList from '../../components/ui/PagedList.js';
@@ -39,6 +40,7 @@ function AdList({ onAdPress, onCreatePress }) {
   return (
     <PagedList
       query={useAllAds()}
+      skeleton={<CardListSkeleton thumbnailSize={56} />}
       emptyState={{
         illustration: 'megaphone',
         title: t('admin.ads.emptyTitle'),

@@ -1,6 +1,8 @@
+import AdminHomeSkeleton from '../../components/admin/AdminHomeSkeleton.js';
 import AdminScreen from '../../components/admin/AdminScreen.js';
 import CountTile from '../../components/admin/CountTile.js';
 import FeedHealthRows from '../../components/admin/FeedHealthRows.js';
+import AppText from '../../components/ui/AppText.js';
 import Column from '../../components/ui/Column.js';
 import ListRow from '../../components/ui/ListRow.js';
 import QueryState from '../../components/ui/QueryState.js';
@@ -12,35 +14,31 @@ import { useLocale } from '../../hooks/useLocale.js';
 import { useAdminSummary } from '../../services/adminService.js';
 import { useImportFeeds } from '../../services/importFeedService.js';
 
-const COUNT_TILE_ROWS = [
-  [
-    {
-      route: 'AdminReports',
-      countName: 'openReportCount',
-      illustration: 'triangular-flag',
-      gradient: 'peach',
-    },
-    {
-      route: 'AdminBusinesses',
-      countName: 'pendingBusinessCount',
-      illustration: 'convenience-store',
-      gradient: 'lavender',
-    },
-  ],
-  [
-    {
-      route: 'AdminFeedback',
-      countName: 'newFeedbackCount',
-      illustration: 'closed-mailbox-with-raised-flag',
-      gradient: 'sky',
-    },
-    {
-      route: 'AdminFailedJobs',
-      countName: 'failedJobCount',
-      illustration: 'wrench',
-      gradient: 'mint',
-    },
-  ],
+const COUNT_TILES = [
+  {
+    route: 'AdminReports',
+    countName: 'openReportCount',
+    illustration: 'triangular-flag',
+    gradient: 'peach',
+  },
+  {
+    route: 'AdminBusinesses',
+    countName: 'pendingBusinessCount',
+    illustration: 'convenience-store',
+    gradient: 'lavender',
+  },
+  {
+    route: 'AdminFeedback',
+    countName: 'newFeedbackCount',
+    illustration: 'closed-mailbox-with-raised-flag',
+    gradient: 'sky',
+  },
+  {
+    route: 'AdminFailedJobs',
+    countName: 'failedJobCount',
+    illustration: 'wrench',
+    gradient: 'mint',
+  },
 ];
 
 const ROWS_BY_SECTION = {
@@ -62,29 +60,34 @@ const ROWS_BY_SECTION = {
   ],
 };
 
-function Overview({ navigation }) {
+function countPendingItems(summary) {
+  return COUNT_TILES.reduce((total, { countName }) => total + summary[countName], 0);
+}
+
+function AdminOverview({ navigation }) {
   const { t } = useLocale();
   const summaryQuery = useAdminSummary();
   const feedsQuery = useImportFeeds();
   const handleRefresh = () => Promise.all([summaryQuery.refetch(), feedsQuery.refetch()]);
 
   return (
-    <QueryState query={summaryQuery}>
+    <QueryState query={summaryQuery} skeleton={<AdminHomeSkeleton />}>
       {(summary) => (
         <ScreenScrollView onRefresh={handleRefresh}>
-          {COUNT_TILE_ROWS.map((tiles, rowIndex) => (
-            <Row key={rowIndex} gap="md" align="stretch">
-              {tiles.map(({ route, countName, ...tileProps }) => (
-                <CountTile
-                  key={route}
-                  count={summary[countName]}
-                  label={t(`admin.home.${countName}`)}
-                  onPress={() => navigation.navigate(route)}
-                  {...tileProps}
-                />
-              ))}
-            </Row>
-          ))}
+          <AppText variant="title" role="heading">
+            {t('admin.home.headline', { count: countPendingItems(summary) })}
+          </AppText>
+          <Row wraps gap="md" align="stretch">
+            {COUNT_TILES.map(({ route, countName, ...tileProps }) => (
+              <CountTile
+                key={route}
+                count={summary[countName]}
+                label={t(`admin.home.${countName}`)}
+                onPress={() => navigation.navigate(route)}
+                {...tileProps}
+              />
+            ))}
+          </Row>
           <SectionHeader title={t('admin.home.feeds')} />
           <FeedHealthRows query={feedsQuery} onPress={() => navigation.navigate('AdminFeeds')} />
           {Object.entries(ROWS_BY_SECTION).map(([section, rows]) => (
@@ -113,7 +116,7 @@ export default function AdminHomeScreen({ navigation }) {
   const { t } = useLocale();
   return (
     <AdminScreen title={t('admin.title')}>
-      <Overview navigation={navigation} />
+      <AdminOverview navigation={navigation} />
     </AdminScreen>
   );
 }

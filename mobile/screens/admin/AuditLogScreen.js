@@ -1,21 +1,37 @@
+import { getZonedDate } from '@majung/common/rules/timeZones.js';
+import { StyleSheet } from 'react-native';
 import AdminScreen from '../../components/admin/AdminScreen.js';
 import AuditEntryRow from '../../components/admin/AuditEntryRow.js';
+import AppText from '../../components/ui/AppText.js';
 import ListSkeleton from '../../components/ui/ListSkeleton.js';
 import PagedList from '../../components/ui/PagedList.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useAuditEntries } from '../../services/adminService.js';
+import { spacing } from '../../theme/index.js';
+
+const ROUTE_BY_TARGET_TYPE = { reportCase: 'AdminReport', business: 'AdminBusiness' };
 
 function AuditEntryList({ navigation }) {
-  const { t } = useLocale();
+  const { t, formatDate } = useLocale();
   const query = useAuditEntries();
 
-  function renderEntry({ item: entry }) {
-    const openCase = () => navigation.navigate('AdminReport', { id: entry.targetId });
+  function renderEntry({ item: entry, index }) {
+    const previousEntry = query.data[index - 1];
+    const date = getZonedDate(entry.createdAt);
+    const isFirstOfDay = !previousEntry || getZonedDate(previousEntry.createdAt) !== date;
+    const route = ROUTE_BY_TARGET_TYPE[entry.targetType];
     return (
-      <AuditEntryRow
-        entry={entry}
-        onPress={entry.targetType === 'reportCase' ? openCase : undefined}
-      />
+      <>
+        {isFirstOfDay && (
+          <AppText variant="captionStrong" color="textSecondary" role="heading" style={styles.day}>
+            {formatDate(date)}
+          </AppText>
+        )}
+        <AuditEntryRow
+          entry={entry}
+          onPress={route && (() => navigation.navigate(route, { id: entry.targetId }))}
+        />
+      </>
     );
   }
 
@@ -23,7 +39,8 @@ function AuditEntryList({ navigation }) {
     <PagedList
       query={query}
       layout="rows"
-      skeleton={<ListSkeleton thumbnailSize={44} thumbnailRadius="pill" />}
+      ItemSeparatorComponent={null}
+      skeleton={<ListSkeleton thumbnailSize={44} />}
       emptyState={{
         illustration: 'memo',
         title: t('admin.auditLog.emptyTitle'),
@@ -42,3 +59,5 @@ export default function AuditLogScreen({ navigation }) {
     </AdminScreen>
   );
 }
+
+const styles = StyleSheet.create({ day: { marginTop: spacing.lg } });

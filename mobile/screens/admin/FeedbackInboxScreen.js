@@ -2,6 +2,7 @@ import { FEEDBACK_STATUSES } from '@majung/common/schemas/feedbackSchemas.js';
 import { useState } from 'react';
 import AdminScreen from '../../components/admin/AdminScreen.js';
 import FeedbackCard from '../../components/admin/FeedbackCard.js';
+import CardListSkeleton from '../../components/ui/CardListSkeleton.js';
 import PagedList from '../../components/ui/PagedList.js';
 import UnderlineTabs from '../../components/ui/UnderlineTabs.js';
 import { useLocale } from '../../hooks/useLocale.js';
@@ -24,6 +25,7 @@ function FeedbackInbox() {
       <PagedList
         key={status}
         query={query}
+        skeleton={<CardListSkeleton thumbnailSize={38} />}
         emptyState={{
           illustration: 'closed-mailbox-with-raised-flag',
           title: t('admin.feedback.emptyTitle'),

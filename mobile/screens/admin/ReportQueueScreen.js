@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import AdminScreen from '../../components/admin/AdminScreen.js';
 import ReportCaseCard from '../../components/admin/ReportCaseCard.js';
+import CardListSkeleton from '../../components/ui/CardListSkeleton.js';
 import PagedList from '../../components/ui/PagedList.js';
 import UnderlineTabs from '../../components/ui/UnderlineTabs.js';
 import { useLocale } from '../../hooks/useLocale.js';
@@ -25,6 +26,7 @@ function ReportQueue({ navigation }) {
       <PagedList
         key={state}
         query={query}
+        skeleton={<CardListSkeleton thumbnailSize={56} />}
         emptyState={{
           illustration: ILLUSTRATION_BY_STATE[state],
           title: t(`admin.reports.${state}.emptyTitle`),

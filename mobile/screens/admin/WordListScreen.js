@@ -1,55 +1,13 @@
-import { flaggedWordSchema } from '@majung/common/schemas/moderationSchemas.js';
 import { useState } from 'react';
 import AdminScreen from '../../components/admin/AdminScreen.js';
-import FormTextField from '../../components/form/FormTextField.js';
-import SubmitButton from '../../components/form/SubmitButton.js';
-import Button from '../../components/ui/Button.js';
+import FlaggedWordForm from '../../components/admin/FlaggedWordForm.js';
 import IconButton from '../../components/ui/IconButton.js';
 import ListRow from '../../components/ui/ListRow.js';
 import ListSkeleton from '../../components/ui/ListSkeleton.js';
 import PagedList from '../../components/ui/PagedList.js';
-import { useDisclosure } from '../../hooks/useDisclosure.js';
 import { useLocale } from '../../hooks/useLocale.js';
-import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import ConfirmationSheet from '../../modals/ConfirmationSheet.js';
-import Sheet from '../../modals/Sheet.js';
-import {
-  useFlaggedWordCreation,
-  useFlaggedWordDeletion,
-  useFlaggedWords,
-} from '../../services/adminService.js';
-import { showToast } from '../../utils/toasts.js';
-
-function WordCreationSheet({ onClose }) {
-  const { t } = useLocale();
-  const wordCreation = useFlaggedWordCreation();
-  const form = useSchemaForm({
-    schema: flaggedWordSchema,
-    defaultValues: { word: '' },
-    async onSubmit(values) {
-      const { word } = await wordCreation.mutateAsync(values);
-      showToast(t('admin.words.added', { word }));
-      onClose();
-    },
-  });
-
-  return (
-    <Sheet title={t('admin.words.add')} onClose={onClose}>
-      <FormTextField
-        control={form.control}
-        name="word"
-        autoFocus
-        label={t('admin.words.label')}
-        hint={t('admin.words.hint')}
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="done"
-        onSubmitEditing={form.submitForm}
-      />
-      <SubmitButton form={form} label={t('common.add')} />
-    </Sheet>
-  );
-}
+import { useFlaggedWordDeletion, useFlaggedWords } from '../../services/adminService.js';
 
 function WordList() {
   const { t, formatInstant } = useLocale();
@@ -103,16 +61,10 @@ function WordList() {
 
 export default function WordListScreen() {
   const { t } = useLocale();
-  const creationSheet = useDisclosure();
-
   return (
-    <AdminScreen
-      title={t('admin.words.title')}
-      background="surface"
-      footer={<Button icon="add" label={t('admin.words.add')} onPress={creationSheet.open} />}
-    >
+    <AdminScreen title={t('admin.words.title')} background="surface">
+      <FlaggedWordForm />
       <WordList />
-      {creationSheet.isOpen && <WordCreationSheet onClose={creationSheet.close} />}
     </AdminScreen>
   );
 }

@@ -93,7 +93,13 @@ export default {
         app.errors.length = 0;
       },
     },
-    { name: 'admin-home', route: 'Admin', link: '/admin', user: 'admin', otherStates: GATED_QUERY_STATES },
+    {
+      name: 'admin-home',
+      route: 'Admin',
+      link: '/admin',
+      user: 'admin',
+      otherStates: GATED_QUERY_STATES,
+    },
     { name: 'admin-forbidden', route: 'Admin', link: '/admin', user: 'traveler' },
     buildAdminListScenario('reports', 'AdminReports'),
     { ...reportCase, name: 'admin-case', otherStates: GATED_QUERY_STATES },
@@ -111,11 +117,11 @@ export default {
     buildAdminListScenario('suspensions', 'AdminSuspensions'),
     buildAdminListScenario('words', 'AdminWords'),
     {
-      name: 'admin-words-new',
+      name: 'admin-words-invalid',
       route: 'AdminWords',
       link: '/admin/words',
       user: 'admin',
-      prepareScreen: (app) => app.pressControl(app.t('admin.words.add')),
+      prepareScreen: (app) => app.pressControl(app.t('common.add')),
     },
     buildAdminListScenario('audit-log', 'AdminAuditLog'),
     buildAdminListScenario('feedback', 'AdminFeedback'),

@@ -11,7 +11,7 @@ import TextField from '../../ui/TextField.js';
 export default function LocalizedTextField({ label, hint, value, errors, onChange, multiline }) {
   const { t } = useLocale();
   return (
-    <LabeledField label={label} hint={hint} error={errors?.message}>
+    <LabeledField label={label} hint={hint}>
       {APP_LANGUAGES.map((language) => (
         <TextField
           key={language}
@@ -26,7 +26,7 @@ export default function LocalizedTextField({ label, hint, value, errors, onChang
           }
           multiline={multiline}
           value={value?.[language] ?? ''}
-          error={errors?.[language]?.message}
+          error={errors?.[language]?.message ?? errors?.message}
           onChangeText={(text) => onChange({ ...value, [language]: text })}
         />
       ))}
