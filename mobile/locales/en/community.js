@@ -123,6 +123,7 @@ export default {
       emptyMessage: 'Sell or give away what you no longer need.',
       titlePlaceholder: 'What are you selling?',
       bodyPlaceholder: 'When did you buy it, how worn is it, and where can you meet?',
+      zeroPrice: 'Free',
     },
   },
   listingFields: {

@@ -19,7 +19,7 @@ function ClearableChipField({ isRequired, value, onChange, ...chipFieldProps }) 
   return <ChipField value={value} onChange={handleChange} {...chipFieldProps} />;
 }
 
-/** The input for one of a section's declared fields. `values` are the form's current values. */
+/** The input for one of a section's declared fields. `values` decide its label and time zone. */
 export default function ListingField({ form, field, values, now }) {
   const { t } = useLocale();
   const { name, kind, isRequired } = field;
@@ -32,7 +32,7 @@ export default function ListingField({ form, field, values, now }) {
 
   switch (kind) {
     case 'amount':
-      return <PriceField form={form} field={field} label={label} values={values} />;
+      return <PriceField form={form} field={field} label={label} />;
     case 'choice':
       return (
         <FormField

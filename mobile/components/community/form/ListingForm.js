@@ -19,8 +19,14 @@ import ScreenScrollView from '../../ui/ScreenScrollView.js';
 import ListingField from './ListingField.js';
 import ListingLocationFields from './ListingLocationFields.js';
 
-function listFormRows(values) {
+/** Returns the values that decide the fields and their labels. Other changes do not re-render. */
+function selectLayoutValues(values) {
+  const { type, countryCode, dealType, photos } = values;
   const fields = listApplicableFields(values);
+  return { type, countryCode, dealType, fields, photoCount: photos.length };
+}
+
+function listFormRows(fields) {
   const getRowName = (field) => field.formRow ?? field.name;
   return [...new Set(fields.map(getRowName))].map((rowName) =>
     fields.filter((field) => getRowName(field) === rowName),
@@ -32,7 +38,7 @@ export default function ListingForm({ form, title, submitLabel, children }) {
   const { t } = useLocale();
   const now = useNow();
   const { control } = form;
-  const values = useWatch({ control });
+  const values = useWatch({ control, compute: selectLayoutValues });
   const [isUploading, setIsUploading] = useState(false);
 
   const renderField = (field) => (
@@ -54,7 +60,7 @@ export default function ListingForm({ form, title, submitLabel, children }) {
           control={control}
           name="photos"
           label={t('listingForm.photos')}
-          hint={values.photos.length > 1 && t('listingForm.photosHint')}
+          hint={values.photoCount > 1 && t('listingForm.photosHint')}
           maxCount={MAX_LISTING_PHOTO_COUNT}
           onBusyChange={setIsUploading}
         />
@@ -64,7 +70,7 @@ export default function ListingForm({ form, title, submitLabel, children }) {
           label={t('listingForm.title')}
           placeholder={getSectionText(t, values.type, 'titlePlaceholder')}
         />
-        {listFormRows(values).map((fields) => (
+        {listFormRows(values.fields).map((fields) => (
           <Row key={fields[0].name} align="flex-start">
             {fields.map(renderField)}
           </Row>
@@ -77,7 +83,7 @@ export default function ListingForm({ form, title, submitLabel, children }) {
           characterLimit={MAX_LISTING_BODY_LENGTH}
           multiline
         />
-        <ListingLocationFields form={form} values={values} />
+        <ListingLocationFields form={form} countryCode={values.countryCode} />
       </ScreenScrollView>
     </Screen>
   );

@@ -9,18 +9,19 @@ import Row from '../../ui/Row.js';
 import SectionHeader from '../../ui/SectionHeader.js';
 import { getCountryDefaults } from './formValues.js';
 
-export default function ListingLocationFields({ form, values }) {
+export default function ListingLocationFields({ form, countryCode }) {
   const { t } = useLocale();
   const countryOptions = useCountryOptions(DESTINATION_COUNTRY_CODES);
-  const cityOptions = useCityOptions(values.countryCode);
+  const cityOptions = useCityOptions(countryCode);
 
-  function handleCountryChange(countryCode) {
-    if (countryCode === values.countryCode) return;
-    const { cityId, currency } = getCountryDefaults(countryCode);
-    form.setValue('countryCode', countryCode, { shouldDirty: true });
+  function handleCountryChange(newCountryCode) {
+    if (newCountryCode === countryCode) return;
+    const { cityId, currency } = getCountryDefaults(newCountryCode);
+    form.setValue('countryCode', newCountryCode, { shouldDirty: true });
     form.setValue('cityId', cityId);
     // A typed amount keeps its currency.
-    if (!values.price && !values.deposit) form.setValue('currency', currency);
+    const { price, deposit } = form.getValues();
+    if (!price && !deposit) form.setValue('currency', currency);
   }
 
   return (
@@ -30,7 +31,7 @@ export default function ListingLocationFields({ form, values }) {
         <OptionField
           label={t('listingForm.country')}
           options={countryOptions}
-          value={values.countryCode}
+          value={countryCode}
           onChange={handleCountryChange}
           flex={1}
         />

@@ -1,5 +1,6 @@
 import { parseAmountInput } from '@majung/common/rules/amountInput.js';
 import { getCurrencyDecimalCount, formatPrice } from '@majung/common/rules/money.js';
+import { useWatch } from 'react-hook-form';
 import { useCurrencyOptions } from '../../../hooks/useCurrencyOptions.js';
 import { useLocale } from '../../../hooks/useLocale.js';
 import { useHomeCurrencyEquivalent } from '../../../services/rateService.js';
@@ -11,12 +12,12 @@ import Column from '../../ui/Column.js';
 import Row from '../../ui/Row.js';
 
 /** An amount field whose hint shows how the typed text is read. The price also sets the currency. */
-export default function PriceField({ form, field, label, values }) {
+export default function PriceField({ form, field, label }) {
   const { t } = useLocale();
   const currencyOptions = useCurrencyOptions();
   const formatEquivalent = useHomeCurrencyEquivalent();
-  const { currency } = values;
-  const { value: amount } = parseAmountInput(values[field.name], getCurrencyDecimalCount(currency));
+  const [text, currency] = useWatch({ control: form.control, name: [field.name, 'currency'] });
+  const { value: amount } = parseAmountInput(text, getCurrencyDecimalCount(currency));
 
   function handleFreeChange(isFree) {
     if (isFree === (amount === '0')) return;
