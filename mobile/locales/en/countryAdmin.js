@@ -80,6 +80,7 @@ export default {
     allowsNamePunctuation: 'Names may have hyphens',
     alternateNumber: 'Second number',
     androidUrl: 'Google Play address',
+    category: 'Used for',
     consularNumber: 'Consular section',
     dateFormat: 'Date format',
     description: 'Short description',

@@ -77,6 +77,7 @@ export default {
     allowsNamePunctuation: '이름에 하이픈 허용',
     alternateNumber: '다른 번호',
     androidUrl: 'Google Play 주소',
+    category: '용도',
     consularNumber: '영사과 전화',
     dateFormat: '날짜 형식',
     description: '한 줄 소개',

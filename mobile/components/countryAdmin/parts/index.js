@@ -5,7 +5,7 @@
 // - `blankItem` and `describeItem(item, locale, data)`, which returns ListRow props: for a list
 // - `groupKey` and `listGroups(data, language)`: the headings under which a list's items appear
 // - `hasPosition`: adds a map for the fields `lat` and `lng`
-import { APP_LINK_KINDS } from '@majung/common/schemas/appLinkSchemas.js';
+import { APP_LINK_CATEGORIES, APP_LINK_KINDS } from '@majung/common/schemas/appLinkSchemas.js';
 import { COUNTRY_PARTS } from './countryParts.js';
 import { DECLARATION_PARTS } from './declarationParts.js';
 import {
@@ -18,6 +18,7 @@ import {
 
 const APP_LINK_FIELDS = [
   defineChoice('kind', 'appLinks.kinds', APP_LINK_KINDS),
+  defineChoice('category', 'appLinks.categories', [null, ...APP_LINK_CATEGORIES]),
   defineLocalizedText('name'),
   defineLocalizedText('description', OPTIONAL),
   defineUrl('iosUrl'),
