@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useShortPronunciation } from '../../hooks/useShortPronunciation.js';
 import { spacing } from '../../theme/index.js';
 import AppText from '../ui/AppText.js';
@@ -21,7 +21,7 @@ export default function PhraseRow({ phrase, note }) {
         <AppText variant="bodyStrong" numberOfLines={2}>
           {phrase.sourceText}
         </AppText>
-        <Row wraps gap="none" style={styles.translation}>
+        <View style={styles.translation}>
           <AppText variant="caption" color="textSecondary" numberOfLines={2}>
             {phrase.translatedText}
           </AppText>
@@ -30,7 +30,7 @@ export default function PhraseRow({ phrase, note }) {
               {pronunciation}
             </AppText>
           )}
-        </Row>
+        </View>
       </Touchable>
       {Boolean(note) && (
         <AppText variant="caption" color="textSecondary">
@@ -44,5 +44,10 @@ export default function PhraseRow({ phrase, note }) {
 
 const styles = StyleSheet.create({
   texts: { flex: 1, gap: spacing.xxs, paddingVertical: spacing.md },
-  translation: { columnGap: spacing.sm },
+  translation: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
 });

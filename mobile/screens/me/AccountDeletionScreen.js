@@ -33,12 +33,15 @@ export default function AccountDeletionScreen({ navigation }) {
 
   if (isDeleted) {
     return (
-      <Screen title={t('accountDeletion.title')} background="surface">
+      <Screen
+        title={t('accountDeletion.title')}
+        background="surface"
+        footer={<Button label={t('common.done')} onPress={() => navigation.popToTop()} />}
+      >
         <EmptyState
           illustration="airplane-departure"
           title={t('accountDeletion.doneTitle')}
           message={t('accountDeletion.doneMessage')}
-          action={{ label: t('common.done'), onPress: () => navigation.popToTop() }}
         />
       </Screen>
     );
