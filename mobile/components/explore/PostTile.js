@@ -1,4 +1,4 @@
-import { groupDigits } from '@majung/common/rules/money.js';
+import { formatCount } from '@majung/common/rules/counts.js';
 import { useNavigation } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet } from 'react-native';
@@ -16,7 +16,7 @@ export const POST_TILE_HEIGHT = 236;
 const SCRIM_LOCATIONS = [0, 0.7];
 
 export default function PostTile({ post }) {
-  const { t } = useLocale();
+  const { t, language } = useLocale();
   const navigation = useNavigation();
   return (
     <Touchable onPress={() => navigation.navigate('Post', { id: post.id })} style={styles.tile}>
@@ -40,7 +40,7 @@ export default function PostTile({ post }) {
         <Row gap="xs">
           <Icon name="heart" size={13} color={post.isLiked ? 'like' : 'onDark'} />
           <AppText variant="caption" color="onDark" numberOfLines={1} style={styles.summary}>
-            {`${groupDigits(post.likeCount)} · ${t(`postCategories.${post.category}`)}`}
+            {`${formatCount(post.likeCount, language)} · ${t(`postCategories.${post.category}`)}`}
           </AppText>
           {post.mediaType === 'video' && <Icon name="play" size={16} color="onDark" />}
           {post.media.length > 1 && <Icon name="copy" size={16} color="onDark" />}

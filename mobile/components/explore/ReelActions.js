@@ -1,4 +1,4 @@
-import { groupDigits } from '@majung/common/rules/money.js';
+import { formatCount } from '@majung/common/rules/counts.js';
 import { MAX_COMMENT_COUNT } from '@majung/common/schemas/commentSchemas.js';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
@@ -42,7 +42,7 @@ function ActionButton({ icon, iconSize = 30, color = 'onDark', label, text, isPe
         <Icon name={icon} size={iconSize} color={color} style={reelStyles.textShadow} />
       </Animated.View>
       {Boolean(text) && (
-        <AppText variant="label" color="onDark" isNumeric style={reelStyles.textShadow}>
+        <AppText variant="captionStrong" color="onDark" isNumeric style={reelStyles.textShadow}>
           {text}
         </AppText>
       )}
@@ -67,7 +67,7 @@ function SoundButton() {
 }
 
 export default function ReelActions({ post, like, save, onCommentsPress, onMenuPress }) {
-  const { t } = useLocale();
+  const { t, language } = useLocale();
   const { isLiked, isSaved, commentCount } = post;
   return (
     <Column gap="md" align="center" style={reelStyles.passThrough}>
@@ -78,7 +78,7 @@ export default function ReelActions({ post, like, save, onCommentsPress, onMenuP
         icon={isLiked ? 'heart' : 'heart-outline'}
         color={isLiked ? 'like' : 'onDark'}
         label={t(isLiked ? 'post.unlike' : 'post.like')}
-        text={groupDigits(post.likeCount)}
+        text={formatCount(post.likeCount, language)}
         isPending={like.isPending}
         onPress={() => like.setReaction(!isLiked)}
       />
