@@ -12,7 +12,7 @@ import {
 } from './primitives.js';
 
 export const POST_CATEGORIES = ['hotspot', 'restaurant', 'activity', 'shopping', 'stay'];
-const POST_SORTS = ['latest', 'popular', 'distance'];
+export const POST_SORTS = ['latest', 'popular', 'distance'];
 export const MAX_POST_PHOTO_COUNT = 10;
 export const MAX_CAPTION_LENGTH = 2000;
 const MAX_PLACE_NAME_LENGTH = 100;

@@ -1,22 +1,14 @@
+import { POST_SORTS } from '@majung/common/schemas/postSchemas.js';
 import ChipField from '../components/form/ChipField.js';
 import Button from '../components/ui/Button.js';
 import { useLocale } from '../hooks/useLocale.js';
 import Sheet from './Sheet.js';
 
-const ICON_BY_SORT = {
-  latest: 'time-outline',
-  popular: 'heart-outline',
-  distance: 'navigate-outline',
-};
 const RADIUS_OPTIONS_KM = [1, 5, 25];
 
 export default function FeedFilterSheet({ filters, locationNotice, onChange, onClose }) {
   const { t } = useLocale();
-  const sortOptions = Object.entries(ICON_BY_SORT).map(([value, icon]) => ({
-    value,
-    icon,
-    label: t(`feed.sorts.${value}`),
-  }));
+  const sortOptions = POST_SORTS.map((value) => ({ value, label: t(`feed.sorts.${value}`) }));
   const radiusOptions = [
     { value: null, label: t('feed.anyDistance') },
     ...RADIUS_OPTIONS_KM.map((value) => ({ value, label: t('feed.radius', { radiusKm: value }) })),

@@ -25,7 +25,7 @@ export default {
     filters: 'Sort and filter',
     sortLabel: 'Show first',
     distanceLabel: 'Distance from me',
-    anyDistance: 'Anywhere',
+    anyDistance: 'Any',
     radius: '{{radiusKm}} km',
     locationDenied: 'Location access is off, so these are popular posts.',
     locationUnavailable: 'We couldn’t find where you are, so these are popular posts.',

@@ -1,7 +1,7 @@
 export default {
   createMenu: {
     title: '만들기',
-    NewPost: { title: '새 게시물', subtitle: '다녀온 곳을 사진이나 동영상으로 나눠요' },
+    NewPost: { title: '새 게시물', subtitle: '다녀온 곳을 사진이나 동영상으로 공유해요' },
     ListingForm: { title: '커뮤니티 글쓰기', subtitle: '거래, 구인, 모임, 여행 정보를 올려요' },
     Feedback: { title: '의견 보내기', subtitle: '베타에서 아쉬운 점을 알려 주세요' },
   },
@@ -25,7 +25,7 @@ export default {
     filters: '정렬과 필터',
     sortLabel: '정렬',
     distanceLabel: '거리',
-    anyDistance: '제한 없음',
+    anyDistance: '전체',
     radius: '{{radiusKm}} km',
     locationDenied: '위치 권한이 꺼져 있어 인기 게시물을 보여 드려요.',
     locationUnavailable: '현재 위치를 찾지 못해 인기 게시물을 보여 드려요.',
@@ -54,7 +54,7 @@ export default {
     openMap: '지도를 열어요',
     locationHidden: '위치는 아직 비공개예요',
     locationHiddenTag: '위치 비공개',
-    locationRevealDate: '다른 사람에게는 {{date}}부터 위치가 보여요',
+    locationRevealDate: '{{date}}부터 위치가 공개돼요',
     inReview: '검토 중',
     errorTitle: '게시물을 불러오지 못했어요',
     editTitle: '게시물 수정',

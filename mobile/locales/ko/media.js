@@ -16,7 +16,7 @@ export default {
   },
   newPost: {
     title: '새 게시물',
-    guestReason: '사진과 동영상을 다른 여행자들과 나눠 보세요.',
+    guestReason: '사진과 동영상을 다른 여행자들과 공유해 보세요.',
     mediaLimits: '사진 최대 10장 또는 60초 이내 동영상 1개',
     stillImporting: '파일을 담는 중이에요. 잠시만 기다려 주세요.',
     videoSeconds: '{{count}}초',
@@ -37,7 +37,7 @@ export default {
     title: '장소 선택',
     add: '장소 추가',
     addHint: '지도나 현재 위치로 고를 수 있어요',
-    required: '어디인지 장소를 골라 주세요.',
+    required: '장소를 골라 주세요.',
     fromMap: '지도에서 골랐어요',
     name: '장소 이름',
     namePlaceholder: '이곳의 이름을 적어 주세요',
@@ -56,7 +56,7 @@ export default {
   },
   uploads: {
     title: '내 업로드',
-    emptyTitle: '아직 업로드가 없어요',
+    emptyTitle: '업로드 내역이 없어요',
     emptyMessage: '게시물을 올리면 진행 상황을 여기에서 볼 수 있어요.',
     resumeHint: '앱을 닫아도 괜찮아요. 다시 열면 이어서 올려요.',
     sendNow: '지금 전송',
@@ -85,7 +85,7 @@ export default {
       uploading: '{{total}}MB 중 {{sent}}MB 올리는 중',
       processing: '마무리하는 중',
       retrying: '{{minutes}}분 뒤 다시 시도해요',
-      failed: '올리지 못했어요',
+      failed: '업로드 실패',
       done: '게시 완료 · {{age}}',
     },
     summary: {
