@@ -37,7 +37,7 @@ const ADS = [
   },
   {
     placement: 'stores',
-    title: { ko: '사장님, 가게를 알려 보세요', en: 'Own a business?' },
+    title: { ko: '사장님, 가게를 알려 보세요', en: 'Put your store on the map' },
     subtitle: { ko: '베타 기간에는 등록이 무료예요', en: 'List it free during the beta' },
     illustration: 'megaphone',
     background: 'sky',
