@@ -38,7 +38,7 @@ export default function ListingEditScreen({ navigation, route }) {
     return <EditForm key={query.data.id} listing={query.data} onSaved={navigation.goBack} />;
 
   return (
-    <Screen title={t('listingForm.editTitle')} background="surface">
+    <Screen title={t('listingForm.editTitle')}>
       <SignInGate reason={t('listings.guestReasons.myListings')}>
         <QueryState query={query} skeleton={<FormSkeleton />} errorTitle={t('listings.errorTitle')}>
           {() => <EmptyState illustration="locked" title={t('errors.FORBIDDEN')} />}
