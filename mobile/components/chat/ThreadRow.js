@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useOutboxEntries } from '../../services/chatOutboxService.js';
+import { useAccountId } from '../../state/storeHooks.js';
 import { radii, spacing } from '../../theme/index.js';
 import { getMessagePreview, getThreadName } from '../../utils/chatLabels.js';
 import MediaImage from '../media/MediaImage.js';
@@ -23,16 +24,18 @@ function ThreadAvatar({ thread: { isGroup, counterpart, subject } }) {
   return <IllustratedAvatar illustration="handshake" size={AVATAR_SIZE} />;
 }
 
-/** In a group, a stored message's preview starts with its sender. */
-function formatPreview(t, message, isGroup) {
+/** In a group, the preview of another member's message starts with their name. */
+function formatPreview(t, message, { isGroup, accountId }) {
   if (!message) return t('chat.noMessages');
   const preview = getMessagePreview(t, message);
-  return isGroup && message.sender ? `${message.sender.displayName}: ${preview}` : preview;
+  const showsSender = isGroup && message.sender && message.senderId !== accountId;
+  return showsSender ? `${message.sender.displayName}: ${preview}` : preview;
 }
 
 export default function ThreadRow({ thread, now }) {
   const { t, formatAge } = useLocale();
   const navigation = useNavigation();
+  const accountId = useAccountId();
   const unsentMessage = useOutboxEntries(thread.id).at(-1);
   const isUnread = thread.unreadCount > 0;
   const subtitle = thread.isGroup
@@ -65,7 +68,10 @@ export default function ThreadRow({ thread, now }) {
               numberOfLines={1}
               style={styles.text}
             >
-              {formatPreview(t, unsentMessage ?? thread.lastMessage, thread.isGroup)}
+              {formatPreview(t, unsentMessage ?? thread.lastMessage, {
+                isGroup: thread.isGroup,
+                accountId,
+              })}
             </AppText>
             <CountBadge count={thread.unreadCount} />
           </Row>
