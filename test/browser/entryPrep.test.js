@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { PASSPORT } from '../support/entryPrepFixtures.js';
+import { waitUntil } from '../support/waitUntil.js';
+import { VIEWPORTS } from './support/browserApp.js';
 import { setUpBrowserTests } from './support/browserEnvironment.js';
 
 const { server, launchApp } = await setUpBrowserTests({ seeds: ['feeds'] });
@@ -92,4 +94,14 @@ test("the preview's sample trip leads to a filled form", async () => {
   await phone.getByRole('button', { name: 'Autofill' }).click();
   await phone.getByText('6 of 6 filled').waitFor();
   assert.equal(await phone.getByLabel('Family name', { exact: true }).inputValue(), 'KIM');
+});
+
+test('saving scrolls to an invalid field that cannot take focus', async () => {
+  const app = await launchApp({ link: '/entry/trip', viewport: VIEWPORTS.small });
+  await app.enterText(app.t('trip.accommodationAddress'), '12 Sukhumvit Road');
+  await app.pressControl(app.t('trip.save'));
+
+  const label = app.page.getByText(app.t('trip.arrivalDate'), { exact: true }).first();
+  await waitUntil(async () => (await label.boundingBox()).y > 0);
+  assert.ok((await label.boundingBox()).y < VIEWPORTS.small.height / 4);
 });

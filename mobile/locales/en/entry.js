@@ -3,7 +3,6 @@ export default {
     title: 'Entry Prep',
     forms: 'Arrival forms',
     fillForm: 'Fill in the arrival form',
-    checkFields: 'Please check: {{labels}}',
     privacy: 'Your passports, answers and trip stay on this phone. Majung never uploads them.',
   },
   vault: {

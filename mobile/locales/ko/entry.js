@@ -3,7 +3,6 @@ export default {
     title: '입국 준비',
     forms: '입국 신고서',
     fillForm: '입국 신고서 작성하기',
-    checkFields: '확인해 주세요: {{labels}}',
     privacy: '여권, 작성한 답변, 여행 일정은 이 휴대폰에만 저장돼요. 서버로 보내지 않아요.',
   },
   vault: {

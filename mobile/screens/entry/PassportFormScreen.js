@@ -3,7 +3,6 @@ import { PASSPORT_KEYS, passportSchema } from '@majung/common/schemas/passportSc
 import { useState } from 'react';
 import PassportFields from '../../components/entry/PassportFields.js';
 import PassportPreview from '../../components/entry/PassportPreview.js';
-import SaveFooter from '../../components/entry/SaveFooter.js';
 import VaultAccessCard from '../../components/entry/VaultAccessCard.js';
 import VaultScreen from '../../components/entry/VaultScreen.js';
 import DiscardGuard from '../../components/form/DiscardGuard.js';
@@ -61,10 +60,10 @@ export default function PassportFormScreen({ navigation, route }) {
       title={t(passportId ? 'passport.editTitle' : 'passport.newTitle')}
       footer={
         isUnlocked && (
-          <SaveFooter
-            form={form}
+          <Button
             label={t('passport.save')}
-            getFieldLabel={(name) => t(`passport.${name}`)}
+            isLoading={form.isSubmitting}
+            onPress={form.submitForm}
           />
         )
       }

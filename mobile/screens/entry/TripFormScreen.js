@@ -1,6 +1,5 @@
 import { tripFormSchema } from '@majung/common/schemas/tripSchemas.js';
 import { useState } from 'react';
-import SaveFooter from '../../components/entry/SaveFooter.js';
 import TripFields from '../../components/entry/TripFields.js';
 import VaultScreen from '../../components/entry/VaultScreen.js';
 import DiscardGuard from '../../components/form/DiscardGuard.js';
@@ -62,11 +61,7 @@ export default function TripFormScreen({ navigation, route }) {
     <VaultScreen
       title={t(editedTrip ? 'trip.editTitle' : 'trip.newTitle')}
       footer={
-        <SaveFooter
-          form={form}
-          label={t('trip.save')}
-          getFieldLabel={(name) => t(`trip.${name}`)}
-        />
+        <Button label={t('trip.save')} isLoading={form.isSubmitting} onPress={form.submitForm} />
       }
     >
       <ScreenScrollView>
