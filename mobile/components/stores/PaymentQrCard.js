@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useDevice } from '../../contexts/AppContext.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { usePaymentQr } from '../../services/orderService.js';
+import { sizes } from '../../theme/index.js';
 import { showErrorToast, showToast } from '../../utils/toasts.js';
 import AppText from '../ui/AppText.js';
 import Button from '../ui/Button.js';
@@ -28,6 +29,18 @@ async function saveQrImage({ fileSystem, photoLibrary }, pngBase64) {
   return true;
 }
 
+function QrSkeleton() {
+  return (
+    <Column gap="md" align="center">
+      <Skeleton width="36%" height={12} />
+      <Skeleton width="28%" height={22} />
+      <Skeleton width={QR_SIZE} height={QR_SIZE} />
+      <Skeleton width="80%" height={12} />
+      <Skeleton height={sizes.button} radius="pill" />
+    </Column>
+  );
+}
+
 export default function PaymentQrCard({ order }) {
   const { t } = useLocale();
   const device = useDevice();
@@ -43,7 +56,7 @@ export default function PaymentQrCard({ order }) {
       <QueryState
         isCompact
         query={query}
-        skeleton={<Skeleton height={QR_SIZE} />}
+        skeleton={<QrSkeleton />}
         errorTitle={t('payments.qrErrorTitle')}
       >
         {({ scheme, pngBase64 }) => (

@@ -106,7 +106,7 @@ export default function StoreOverview({ business }) {
       </Column>
       {hoursSheet.isOpen && (
         <Sheet title={t('stores.hours')} onClose={hoursSheet.close}>
-          <WeeklyHours hours={business.hours} />
+          <WeeklyHours business={business} />
           <AppText variant="caption" color="textSecondary">
             {t('stores.localTimeNote')}
           </AppText>

@@ -44,7 +44,7 @@ export default {
     },
     setup: {
       menu: { title: 'Add your menu', hint: 'Be ready for your first order' },
-      photo: { title: 'Add a cover photo', hint: 'It’s the first thing they see in the list' },
+      photo: { title: 'Add a cover photo', hint: 'Customers see it first' },
       bankQr: { title: 'Set up your bank QR', hint: 'Optional. Cash always works' },
       done: 'Done',
     },

@@ -133,7 +133,7 @@ export default {
       placed: 'Placed',
       accepted: 'Accepted',
       ready: 'Ready',
-      dispatched: 'On the way',
+      dispatched: 'Sent out',
       pickedUp: 'Picked up',
       delivered: 'Delivered',
     },

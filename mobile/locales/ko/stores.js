@@ -163,7 +163,7 @@ export default {
     methods: { cash: '현금', bankQr: '은행 QR', card: '카드' },
     methodHints: {
       cash: '받을 때 내면 돼요',
-      bankQr: '가게에서 수락하면 은행 앱으로 보내요',
+      bankQr: '주문이 수락되면 은행 앱에서 송금해요',
       card: '지금 결제하고, 거절되면 환불돼요',
     },
     schemes: { promptPay: '프롬프트페이', vietQr: 'VietQR', laoQr: 'LAO QR' },

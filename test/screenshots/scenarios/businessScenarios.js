@@ -117,7 +117,8 @@ export default {
       async prepareScreen(app) {
         await app.enterText(app.t('businessForm.name'), 'Mapo Galbi');
         await app.pressControl(app.t('common.continue'));
-        await app.page.getByTestId('map').click();
+        await app.page.getByTestId('map').waitFor();
+        await app.pressControl(app.t('common.continue'));
       },
     },
     buildConsoleScenario('orders', 'orders', { otherStates: GATE_STATES }),

@@ -13,7 +13,7 @@ const buildStoreLink = (name, suffix = '') =>
   buildRecordLink('businesses', { name }, (id) => `/stores/${id}${suffix}`);
 
 /** The store is in Hanoi, so that it stays out of the other pictures. */
-function createLongContentStore(server) {
+function createLongContentStore(server, fields) {
   return testStores.createStore(server, {
     name: 'Nhà hàng Hải sản Hoàng Gia Hồ Tây 하노이 호떠이 로열 씨푸드 레스토랑',
     address: 'Tầng 12, Tòa nhà Hoàng Gia, 614 Đường Lạc Long Quân, Phường Nhật Tân, Hà Nội',
@@ -26,6 +26,7 @@ function createLongContentStore(server) {
       name: 'Imperial seafood tower for twelve with lobster and king crab',
       price: '128500000',
     },
+    ...fields,
   });
 }
 
@@ -176,7 +177,10 @@ export default {
     {
       ...store,
       name: 'store-long-content',
-      link: async ({ server }) => `/stores/${(await createLongContentStore(server)).business.id}`,
+      async link({ server }) {
+        const { business } = await createLongContentStore(server, { isPaused: true });
+        return `/stores/${business.id}`;
+      },
     },
     { ...store, name: 'cart', route: 'Cart', prepareScreen: openCart, otherStates: ['offline'] },
     {
