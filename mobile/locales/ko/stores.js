@@ -65,7 +65,7 @@ export default {
     soldOut: '품절',
     addItem: '{{name}} 담기',
     menuErrorTitle: '메뉴를 불러오지 못했어요',
-    emptyMenuTitle: '메뉴를 준비하고 있어요',
+    emptyMenuTitle: '아직 등록된 메뉴가 없어요',
     emptyMenuMessage: '궁금한 점은 채팅으로 사장님께 물어보세요.',
   },
   cart: {

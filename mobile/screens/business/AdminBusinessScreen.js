@@ -16,6 +16,7 @@ import RowGroup from '../../components/ui/RowGroup.js';
 import Screen from '../../components/ui/Screen.js';
 import ScreenScrollView from '../../components/ui/ScreenScrollView.js';
 import SectionHeader from '../../components/ui/SectionHeader.js';
+import { useIsOnline } from '../../hooks/useConnection.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import BusinessDecisionSheet from '../../modals/BusinessDecisionSheet.js';
 import { getUserName } from '../../utils/chatLabels.js';
@@ -30,6 +31,7 @@ const DECISIONS_BY_STATUS = {
 function BusinessReview({ business, title }) {
   const { t } = useLocale();
   const navigation = useNavigation();
+  const isOnline = useIsOnline();
   const [decision, setDecision] = useState(null);
   const { id, name, lat, lng, address, status, statusNote, description, owner, ownerId } = business;
 
@@ -41,6 +43,7 @@ function BusinessReview({ business, title }) {
           flex={1}
           variant={nextStatus === 'approved' ? 'primary' : 'dangerTint'}
           label={t(`adminBusinesses.decisions.${nextStatus}.action`)}
+          disabled={!isOnline}
           onPress={() => setDecision(nextStatus)}
         />
       ))}

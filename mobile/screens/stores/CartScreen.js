@@ -14,6 +14,7 @@ import Card from '../../components/ui/Card.js';
 import HeaderButton from '../../components/ui/HeaderButton.js';
 import ListRow from '../../components/ui/ListRow.js';
 import Notice from '../../components/ui/Notice.js';
+import OfflineNotice from '../../components/ui/OfflineNotice.js';
 import RowGroup from '../../components/ui/RowGroup.js';
 import Screen from '../../components/ui/Screen.js';
 import ScreenScrollView from '../../components/ui/ScreenScrollView.js';
@@ -83,6 +84,7 @@ export default function CartScreen({ navigation }) {
       {...screenProps}
       footer={<CartFooter business={business} items={items} onCheckoutPress={openCheckout} />}
     >
+      <OfflineNotice isBanner />
       <ScreenScrollView>
         <RowGroup>
           <ListRow
