@@ -64,7 +64,7 @@ test('a search for a dish keeps only the stores that serve it', async () => {
   await launchApp(server, { link: '/stores' });
   await screen.findByText('Seoul Table');
   await enterText('Search stores or dishes', 'pad thai');
-  await waitFor(() => expect(screen.queryByText('Seoul Table')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Seoul Table')).not.toBeOnTheScreen());
   expect(await screen.findByText('Baan Noodle')).toBeOnTheScreen();
 });
 
