@@ -38,6 +38,7 @@ function NextPageStatus({ query }) {
  */
 export default function PagedList({
   query,
+  onRefresh = query.refetch,
   skeleton,
   errorTitle,
   emptyState,
@@ -47,7 +48,7 @@ export default function PagedList({
   ListComponent = FlashList,
   ...listProps
 }) {
-  const refreshControl = useRefreshControl(query.refetch);
+  const refreshControl = useRefreshControl(onRefresh);
   const contentStyle = {
     paddingHorizontal: spacing.lg,
     paddingTop: layout === 'cards' ? spacing.lg : 0,

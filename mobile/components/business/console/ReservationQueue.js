@@ -40,6 +40,7 @@ export default function ReservationQueue({ business: { id, timeZone, offers } })
   const [group, setGroup] = useState('upcoming');
   const isUpcoming = group === 'upcoming';
   const query = useReservationQueue(id, { group, ...(isUpcoming && { status: 'confirmed' }) });
+  const requestQuery = useReservationQueue(id, { group: 'upcoming', status: 'requested' });
   const days = groupReservationsByDate(query.data ?? []);
   const partlyLoadedDay = query.hasNextPage ? days.at(-1) : null;
 
@@ -80,7 +81,8 @@ export default function ReservationQueue({ business: { id, timeZone, offers } })
   return (
     <PagedList
       query={query}
-      header={renderHeader(isUpcoming && <ReservationRequests businessId={id} />)}
+      onRefresh={() => Promise.all([query.refetch(), requestQuery.refetch()])}
+      header={renderHeader(isUpcoming && <ReservationRequests query={requestQuery} />)}
       skeleton={<QueueSkeleton header={renderHeader()} />}
       errorTitle={t('reservations.errorTitle')}
       emptyState={{

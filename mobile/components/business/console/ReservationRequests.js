@@ -1,9 +1,6 @@
 import { useIsOnline } from '../../../hooks/useConnection.js';
 import { useLocale } from '../../../hooks/useLocale.js';
-import {
-  useReservationQueue,
-  useReservationTransition,
-} from '../../../services/businessConsoleService.js';
+import { useReservationTransition } from '../../../services/businessConsoleService.js';
 import { joinLabels } from '../../../utils/joinLabels.js';
 import AppText from '../../ui/AppText.js';
 import Button from '../../ui/Button.js';
@@ -56,9 +53,8 @@ function ReservationRequestCard({ reservation }) {
 }
 
 /** The soonest page of a store's unanswered requests. Each answer makes room for a later one. */
-export default function ReservationRequests({ businessId }) {
+export default function ReservationRequests({ query }) {
   const { t } = useLocale();
-  const query = useReservationQueue(businessId, { group: 'upcoming', status: 'requested' });
   return (
     <QueryState isCompact query={query} skeleton={null} errorTitle={t('reservations.errorTitle')}>
       {(reservations) =>
