@@ -6,21 +6,24 @@ import { request as createRequest } from 'node:http';
 import { test } from 'node:test';
 import { HOUR_MS, MINUTE_MS } from '@majung/common/rules/dates.js';
 import { glob } from 'tinyglobby';
-import { startInstance } from '../faults/support/instance.js';
 import { createPhotoBytes, createVideoBytes } from '../support/mediaFixtures.js';
 import { setUpTestServer } from '../support/testServer.js';
 import { postChunk } from '../support/uploadFixtures.js';
 import { waitUntil } from '../support/waitUntil.js';
+import { startInstance } from './support/instance.js';
 
 const server = await setUpTestServer();
 const { adapters, config } = server.context;
 const user = await server.createUser();
 
-const listTemporaryFiles = () => glob('temporary/*/*', { cwd: config.mediaDirectory });
+const listTemporaryFiles = () =>
+  glob('temporary/*/*', { cwd: config.mediaDirectory, absolute: true });
 const fetchMedia = async ({ id }) => (await user.get(`/media/${id}`)).body;
 
-/** Resolves to an open request, once the server has begun to write its chunk. */
+/** Resolves to an open `request`, once the server has begun to write its chunk to `chunkPath`. */
 async function startPartialChunk(serverUrl) {
+  // A killed instance leaves its temporary files.
+  const earlierPaths = await listTemporaryFiles();
   const request = createRequest(`${serverUrl}/media`, {
     method: 'POST',
     headers: {
@@ -31,14 +34,16 @@ async function startPartialChunk(serverUrl) {
   request.on('response', ({ statusCode }) => assert.fail(`Unexpected response ${statusCode}`));
   request.write('--a\r\nContent-Disposition: form-data; name="chunk"; filename="a"\r\n\r\n');
   request.write(Buffer.alloc(100));
-  await waitUntil(async () => (await listTemporaryFiles()).length > 0);
-  return request;
+  const chunkPath = await waitUntil(async () =>
+    (await listTemporaryFiles()).find((path) => !earlierPaths.includes(path)),
+  );
+  return { request, chunkPath };
 }
 
 test('a connection lost in the middle of a chunk leaves no file', async () => {
-  const request = await startPartialChunk(server.url);
+  const { request, chunkPath } = await startPartialChunk(server.url);
   await once(request.destroy(), 'error');
-  assert.ok(await waitUntil(async () => (await listTemporaryFiles()).length === 0));
+  assert.ok(await waitUntil(() => !existsSync(chunkPath)));
 });
 
 test('an upload continues after its instance is killed in the middle of a chunk', async (t) => {
@@ -47,7 +52,7 @@ test('an upload continues after its instance is killed in the middle of a chunk'
   const { body: media } = await postChunk(user, bytes.subarray(0, 100), upload);
 
   const instance = await startInstance(t, server);
-  const request = await startPartialChunk(instance.url);
+  const { request } = await startPartialChunk(instance.url);
   await Promise.all([once(request, 'error'), instance.stop('SIGKILL')]);
 
   await postChunk(user, bytes.subarray(100), { ...upload, chunkIndex: 1 });
