@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createChat, fetchMessages } from '../support/chatFixtures.js';
+import { fetchBody } from '../support/fetchBody.js';
 import { createListing, createMeetup } from '../support/listingFixtures.js';
 import { createComment, publishPost } from '../support/postFixtures.js';
 import { connectSocket } from '../support/socketClient.js';
@@ -8,39 +9,35 @@ import {
   createReservation,
   createStore,
   fetchOrder,
-  listNotificationKinds,
-  requestFreshCode,
   setUpOrder,
   setUpStore,
 } from '../support/storeFixtures.js';
 import { setUpTestServer } from '../support/testServer.js';
 import { setUpTransferredOrder } from '../support/transferredOrder.js';
+import {
+  listNotificationKinds,
+  purgeAccount,
+  requestDeletion,
+  requestFreshCode,
+} from '../support/userFixtures.js';
 
 const server = await setUpTestServer();
 
-const requestDeletion = (user) => user.post('/me/deletion-request').expect(204);
-const fetchBody = async (client, path) => (await client.get(path).expect(200)).body;
-
-async function purgeAccount(user) {
-  await requestDeletion(user);
-  await server.runQueuedJobs();
-}
-
-test("a request refuses the token of the user's other phone", async () => {
+test("a deletion request refuses the token of the user's other phone", async () => {
   const user = await server.createUser();
   const otherSession = await server.createUser({ authId: user.authId });
   await requestDeletion(user);
   assert.equal((await otherSession.get('/me')).status, 401);
 });
 
-test("a request closes the user's sockets", async () => {
+test("a deletion request closes the user's sockets", async () => {
   const user = await server.createUser();
   const client = await connectSocket(server, user);
   await requestDeletion(user);
   assert.equal(await client.waitForClose(), 4401);
 });
 
-test('a request hides the profile, posts, listings and stores before the purge', async () => {
+test('a deletion request hides the profile, posts, listings and stores before the purge', async () => {
   const { owner, business } = await createStore(server);
   const [post, listing] = await Promise.all([publishPost(server, owner), createListing(owner)]);
   const paths = [
@@ -54,8 +51,8 @@ test('a request hides the profile, posts, listings and stores before the purge',
   for (const path of paths) assert.equal((await server.guest.get(path)).status, 404, path);
 });
 
-test('a request hides comments before the purge', async () => {
-  const [author, user] = await Promise.all([server.createUser(), server.createUser()]);
+test('a deletion request hides comments before the purge', async () => {
+  const [author, user] = await server.createUsers(2);
   const post = await publishPost(server, author);
   await createComment(user, post);
   await requestDeletion(user);
@@ -87,22 +84,22 @@ test('a paid, open order is listed as a refund due', async () => {
 
 test("a refund due stays on the store's record", async () => {
   const { owner, customer, order } = await setUpTransferredOrder(server);
-  await purgeAccount(customer);
+  await purgeAccount(server, customer);
   const receipt = await fetchOrder(owner, order);
   assert.deepEqual([receipt.paymentStatus, receipt.customer], ['refundDue', null]);
 });
 
 test("a meetup's cancellation notice outlives its host", async () => {
-  const [host, attendee] = await Promise.all([server.createUser(), server.createUser()]);
+  const [host, attendee] = await server.createUsers(2);
   const meetup = await createMeetup(host);
   await attendee.put(`/listings/${meetup.id}/attendance`);
-  await purgeAccount(host);
+  await purgeAccount(server, host);
   const [{ kind, data }] = (await fetchBody(attendee, '/notifications')).items;
   assert.deepEqual([kind, data], ['meetupHostDeleted', { date: meetup.date }]);
 });
 
 test("a purge subtracts the user's like, comment, favorite and seat", async () => {
-  const [author, user] = await Promise.all([server.createUser(), server.createUser()]);
+  const [author, user] = await server.createUsers(2);
   const [post, meetup] = await Promise.all([publishPost(server, author), createMeetup(author)]);
   async function fetchCounts() {
     const { likeCount, commentCount } = await fetchBody(author, `/posts/${post.id}`);
@@ -114,14 +111,14 @@ test("a purge subtracts the user's like, comment, favorite and seat", async () =
   await user.put(`/listings/${meetup.id}/favorite`);
   await user.put(`/listings/${meetup.id}/attendance`);
   const expectedCounts = (await fetchCounts()).map((count) => count - 1);
-  await purgeAccount(user);
+  await purgeAccount(server, user);
   assert.deepEqual(await fetchCounts(), expectedCounts);
 });
 
 test('message text stays for the other member, without its sender', async () => {
   const { threadId, sender, recipient } = await createChat(server);
   await sender.sendText('See you at six');
-  await purgeAccount(sender);
+  await purgeAccount(server, sender);
   const [message] = await fetchMessages(recipient, threadId);
   assert.deepEqual([message.text, message.sender], ['See you at six', null]);
 });

@@ -4,12 +4,18 @@ import { PURGE_JOB } from '@majung/backend/services/accountDeletionService.js';
 import { glob } from 'tinyglobby';
 import { createChat } from '../support/chatFixtures.js';
 import { createListing, createMeetup } from '../support/listingFixtures.js';
-import { createFlaggedWord, openReportCase, sendReport } from '../support/moderationFixtures.js';
+import {
+  createFlaggedWord,
+  openReportCase,
+  resolveReportCase,
+  sendReport,
+} from '../support/moderationFixtures.js';
 import { createComment, publishPost } from '../support/postFixtures.js';
 import { createQuizResultBody } from '../support/quizResults.js';
 import * as stores from '../support/storeFixtures.js';
 import { setUpTestServer } from '../support/testServer.js';
 import { listStoredFiles, postChunk, uploadPhoto } from '../support/uploadFixtures.js';
+import { requestDeletion, requestFreshCode } from '../support/userFixtures.js';
 import { waitUntil } from '../support/waitUntil.js';
 
 const PERSON = {
@@ -54,7 +60,7 @@ async function useAccount({ user, admin }) {
     .send({ mediaId: await uploadPhotoId(user) })
     .expect(200);
   await postChunk(user, Buffer.from('unfinished'), { chunkCount: 2 });
-  await stores.requestFreshCode(server, user);
+  await requestFreshCode(server, user);
   await user.post('/feedback').send({ text: PERSONAL_TEXT }).expect(201);
   await user.put(`/blocks/${admin.id}`).expect(204);
 }
@@ -105,10 +111,7 @@ async function useCommunity({ user, partner }) {
 async function useChat({ user, admin }) {
   const message = await user.sendText(PERSONAL_TEXT, { mediaId: await uploadPhotoId(user) });
   const wordListCase = await server.database('reportCases').where({ targetId: message.id }).first();
-  await admin
-    .patch(`/admin/reports/${wordListCase.id}`)
-    .send({ resolution: 'removed' })
-    .expect(200);
+  await resolveReportCase(admin, wordListCase.id, 'removed').expect(200);
   await openReportCase(server, { targetType: 'user', targetId: user.id });
 }
 
@@ -167,7 +170,7 @@ test('after a purge, no table or file holds anything of a user who used every fe
   assert.ok((await findTablesMatching(SEARCH_PATTERN)).length > 10);
   assert.ok((await listMediaFiles()).length > 10);
 
-  await user.post('/me/deletion-request').expect(204);
+  await requestDeletion(user);
   await waitForPurge(user);
 
   assert.deepEqual(await findTablesMatching(SEARCH_PATTERN), []);
@@ -185,7 +188,7 @@ test('a purge that has used up its attempts is queued again until it is done', a
   await jobQueue.boss.updateQueue(PURGE_JOB, { retryLimit: 1, retryDelay: 0, retryBackoff: false });
   t.mock.method(logger, 'error', () => {});
   t.mock.method(adapters.fileStorage, 'deleteDirectory', () => Promise.reject(new Error('EIO')));
-  await user.post('/me/deletion-request').expect(204);
+  await requestDeletion(user);
   await waitUntil(() =>
     server
       .database('pgboss.job')

@@ -1,7 +1,12 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { buildAd, createAd, openReportCase } from '../support/moderationFixtures.js';
+import {
+  buildAd,
+  createAd,
+  openReportCase,
+  resolveReportCase,
+} from '../support/moderationFixtures.js';
 import { fetchAllIds } from '../support/pagedLists.js';
 import { setUpTestServer } from '../support/testServer.js';
 import { uploadPhoto } from '../support/uploadFixtures.js';
@@ -37,7 +42,7 @@ test('a paused ad is not served', async () => {
 test('an ad removed after a report is not served', async () => {
   const ad = await createAd(admin);
   const { caseId } = await openReportCase(server, { targetType: 'ad', targetId: ad.id });
-  await admin.patch(`/admin/reports/${caseId}`).send({ resolution: 'removed' }).expect(200);
+  await resolveReportCase(admin, caseId, 'removed').expect(200);
   assert.equal(await isAdServed(ad), false);
 });
 

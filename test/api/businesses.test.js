@@ -6,12 +6,11 @@ import {
   buildPromotionBody,
   createMenuItem,
   createStore,
-  listNotificationKinds,
   PROMPT_PAY_DETAILS,
-  requestFreshCode,
 } from '../support/storeFixtures.js';
 import { setUpTestServer } from '../support/testServer.js';
 import { uploadPhoto } from '../support/uploadFixtures.js';
+import { listNotificationKinds, requestFreshCode } from '../support/userFixtures.js';
 
 const server = await setUpTestServer();
 const admin = await server.createUser({ role: 'admin' });

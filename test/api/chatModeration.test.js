@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createChat } from '../support/chatFixtures.js';
-import { sendReport } from '../support/moderationFixtures.js';
+import { resolveReportCase, sendReport } from '../support/moderationFixtures.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const server = await setUpTestServer();
@@ -22,7 +22,7 @@ async function setUpMessage() {
 async function setUpRemovedMessage() {
   const chat = await setUpMessage();
   const { id: caseId } = await reportTarget(chat.recipient, 'message', chat.message.id);
-  await admin.patch(`/admin/reports/${caseId}`).send({ resolution: 'removed' }).expect(200);
+  await resolveReportCase(admin, caseId, 'removed').expect(200);
   return { ...chat, caseId };
 }
 

@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import loadCities from '@majung/backend/contentLoaders/cityLoader.js';
+import { fetchBody } from '../support/fetchBody.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const server = await setUpTestServer();
 
-const fetchPage = async (query) =>
-  (await server.guest.get('/cities').query(query).expect(200)).body;
+const fetchPage = (query) => fetchBody(server.guest, '/cities', query);
 const searchNames = async (query) => (await fetchPage(query)).items.map(({ name }) => name.en);
 
 for (const query of ['da nang', 'Đà Nẵng', '다낭', ' DANANG ', 'Da Nang, Vietnam']) {

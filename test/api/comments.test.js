@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { sendReport } from '../support/moderationFixtures.js';
 import { fetchAllIds } from '../support/pagedLists.js';
 import { buildCommentBody, createComment, publishPost } from '../support/postFixtures.js';
 import { setUpTestServer } from '../support/testServer.js';
@@ -7,7 +8,7 @@ import { setUpTestServer } from '../support/testServer.js';
 const server = await setUpTestServer();
 
 async function setUpPost() {
-  const [author, commenter] = await Promise.all([server.createUser(), server.createUser()]);
+  const [author, commenter] = await server.createUsers(2);
   return { author, commenter, post: await publishPost(server, author) };
 }
 
@@ -60,10 +61,7 @@ test('a content type without comments is not a target', async () => {
 test('a comment can be reported', async () => {
   const { author, commenter, post } = await setUpPost();
   const { id } = await createComment(commenter, post);
-  await author
-    .post('/reports')
-    .send({ targetType: 'comment', targetId: id, reason: 'spam' })
-    .expect(201);
+  await sendReport(author, { targetType: 'comment', targetId: id }).expect(201);
 });
 
 test('deleting a post deletes its comments', async () => {

@@ -4,15 +4,16 @@ import loadCountryBundle from '@majung/backend/contentLoaders/countryLoader.js';
 import { THAILAND } from '@majung/common/content/countries/thailand.js';
 import { COUNTRY_BUNDLE } from '@majung/common/content/countryBundle.js';
 import { THAILAND_DECLARATION } from '@majung/common/content/declarations/thailand.js';
-import { CAMBODIA, createAppLink } from '../support/countryFixtures.js';
+import { CAMBODIA, buildAppLink } from '../support/countryFixtures.js';
+import { fetchBody } from '../support/fetchBody.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const server = await setUpTestServer();
 const admin = await server.createUser({ role: 'admin' });
 
-const fetchBody = async (path) => (await server.guest.get(path).expect(200)).body;
+const fetchAsGuest = (path) => fetchBody(server.guest, path);
 const fetchLinkIds = async (code) =>
-  (await fetchBody(`/countries/${code}/app-links`)).items.map(({ id }) => id);
+  (await fetchAsGuest(`/countries/${code}/app-links`)).items.map(({ id }) => id);
 const saveVoltage = (voltage, query = {}) =>
   admin
     .put('/admin/countries/TH')
@@ -27,12 +28,12 @@ afterEach(async () => {
 });
 
 test('a guest reads a bundled country, in any letter case', async () => {
-  assert.deepEqual((await fetchBody('/countries/th')).plugTypes, THAILAND.plugTypes);
+  assert.deepEqual((await fetchAsGuest('/countries/th')).plugTypes, THAILAND.plugTypes);
 });
 
 test('a guest reads a bundled declaration template', async () => {
   const listKeys = ({ fields }) => fields.map(({ key }) => key);
-  const template = await fetchBody('/countries/TH/declaration-template');
+  const template = await fetchAsGuest('/countries/TH/declaration-template');
   assert.deepEqual(listKeys(template), listKeys(THAILAND_DECLARATION));
 });
 
@@ -49,18 +50,20 @@ test('a country without info is not found', async () => {
 });
 
 test('an app with the current bundle downloads no content', async () => {
-  const update = await fetchBody(`/country-content?bundleRevision=${COUNTRY_BUNDLE.revision}`);
+  const update = await fetchAsGuest(`/country-content?bundleRevision=${COUNTRY_BUNDLE.revision}`);
   assert.deepEqual(update, { bundle: null, edits: [] });
 });
 
 test("an app with an older bundle receives the server's", async () => {
-  const update = await fetchBody(`/country-content?bundleRevision=${COUNTRY_BUNDLE.revision - 1}`);
+  const update = await fetchAsGuest(
+    `/country-content?bundleRevision=${COUNTRY_BUNDLE.revision - 1}`,
+  );
   assert.deepEqual(update.bundle, COUNTRY_BUNDLE);
 });
 
 test('an edit is stored in clean form and sent to phones', async () => {
   await saveVoltage(' 110v / 220V').expect(200);
-  assert.deepEqual((await fetchBody('/country-content')).edits, [
+  assert.deepEqual((await fetchAsGuest('/country-content')).edits, [
     { collection: 'countries', id: 'TH', data: { ...THAILAND, voltage: '110/220 V' } },
   ]);
 });
@@ -68,17 +71,17 @@ test('an edit is stored in clean form and sent to phones', async () => {
 test('an edit survives an upgrade', async () => {
   await saveVoltage('110').expect(200);
   await loadBundle({ countries: [{ ...THAILAND, voltage: '240 V' }] });
-  assert.equal((await fetchBody('/countries/TH')).voltage, '110 V');
+  assert.equal((await fetchAsGuest('/countries/TH')).voltage, '110 V');
 });
 
 test('an unedited record follows an upgrade', async () => {
   await loadBundle({ countries: [{ ...THAILAND, voltage: '240 V' }] });
-  assert.equal((await fetchBody('/countries/TH')).voltage, '240 V');
+  assert.equal((await fetchAsGuest('/countries/TH')).voltage, '240 V');
 });
 
 test('an upgrade that drops records keeps only the edited and added ones', async () => {
-  await admin.put('/admin/app-links/th-grab').send(createAppLink('TH')).expect(200);
-  await admin.put('/admin/app-links/th-train').send(createAppLink('TH')).expect(200);
+  await admin.put('/admin/app-links/th-grab').send(buildAppLink('TH')).expect(200);
+  await admin.put('/admin/app-links/th-train').send(buildAppLink('TH')).expect(200);
   await loadBundle({ appLinks: [] });
   assert.deepEqual((await fetchLinkIds('TH')).sort(), ['th-grab', 'th-train']);
 });
@@ -91,7 +94,7 @@ test('a deletion survives a restart', async () => {
 
 test('a deletion is sent to phones', async () => {
   await admin.delete('/admin/app-links/th-grab').expect(204);
-  assert.deepEqual((await fetchBody('/country-content')).edits, [
+  assert.deepEqual((await fetchAsGuest('/country-content')).edits, [
     { collection: 'appLinks', id: 'th-grab', data: null },
   ]);
 });
@@ -110,14 +113,16 @@ test('an added record cannot be restored', async () => {
 
 test("a new country's facts are unconfirmed by default", async () => {
   await admin.put('/admin/countries/KH').send(CAMBODIA).expect(200);
-  assert.deepEqual((await fetchBody('/countries/KH')).visaVerification, { status: 'unconfirmed' });
+  assert.deepEqual((await fetchAsGuest('/countries/KH')).visaVerification, {
+    status: 'unconfirmed',
+  });
 });
 
 test('an added country is deleted with its links', async () => {
   await admin.put('/admin/countries/KH').send(CAMBODIA).expect(200);
-  await admin.put('/admin/app-links/kh-train').send(createAppLink('KH')).expect(200);
+  await admin.put('/admin/app-links/kh-train').send(buildAppLink('KH')).expect(200);
   await admin.delete('/admin/countries/KH').expect(204);
-  assert.deepEqual((await fetchBody('/country-content')).edits, []);
+  assert.deepEqual((await fetchAsGuest('/country-content')).edits, []);
 });
 
 test('a bundled destination cannot be deleted', async () => {
@@ -126,7 +131,7 @@ test('a bundled destination cannot be deleted', async () => {
 });
 
 test('a link for a country without info is refused', async () => {
-  await admin.put('/admin/app-links/fr-train').send(createAppLink('FR')).expect(404);
+  await admin.put('/admin/app-links/fr-train').send(buildAppLink('FR')).expect(404);
 });
 
 test('a body for another country than the path is refused', async () => {
@@ -146,9 +151,9 @@ test('a repeated save is no conflict', async () => {
 });
 
 test("the admin list gives each record's state", async () => {
-  await admin.put('/admin/app-links/th-tdac').send(createAppLink('TH'));
+  await admin.put('/admin/app-links/th-tdac').send(buildAppLink('TH'));
   await admin.delete('/admin/app-links/th-thim');
-  await admin.put('/admin/app-links/th-train').send(createAppLink('TH'));
+  await admin.put('/admin/app-links/th-train').send(buildAppLink('TH'));
   const { body } = await admin.get('/admin/app-links?countryCode=TH');
   const states = body.items.map(({ state }) => state);
   assert.deepEqual(

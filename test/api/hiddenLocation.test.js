@@ -19,7 +19,7 @@ beforeEach(async () => {
 });
 
 async function setUpHiddenPost(fields) {
-  const [author, reader] = await Promise.all([server.createUser(), server.createUser()]);
+  const [author, reader] = await server.createUsers(2);
   const post = await publishPost(server, author, { locationRevealAt: REVEAL_DATE, ...fields });
   return { author, reader, post, path: `/posts/${post.id}` };
 }

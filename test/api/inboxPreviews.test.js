@@ -8,7 +8,7 @@ const server = await setUpTestServer();
 const fetchNewestEntry = async (user) => (await user.get('/notifications')).body.items[0];
 
 async function setUpComment() {
-  const [author, commenter] = await Promise.all([server.createUser(), server.createUser()]);
+  const [author, commenter] = await server.createUsers(2);
   const post = await publishPost(server, author);
   return { author, commenter, post, comment: await createComment(commenter, post) };
 }

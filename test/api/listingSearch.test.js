@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 import { buildListingSearchColumns } from '@majung/backend/models/fragments/listingGrams.js';
+import { BANGKOK_CITY_ID } from '../support/countryFixtures.js';
 import { buildListingBody, createListing } from '../support/listingFixtures.js';
 import { fetchAllPages } from '../support/pagedLists.js';
 import { setUpTestServer } from '../support/testServer.js';
 
-const BANGKOK_ID = '1609350';
-const CHIANG_MAI_ID = '1153671';
+const CHIANG_MAI_CITY_ID = '1153671';
 const QUERIES_BY_TITLE = {
   삼성중고냉장고팝니다: ['냉장고', '중고', '삼', '냉장고 삼성', '냉장고'.normalize('NFD')],
   ขายตู้เย็นมือสอง: ['ตู้เย็น', 'มือสอง'],
@@ -36,7 +36,7 @@ async function insertLatestListings(titles) {
   const author = await server.createUser();
   const latestTimeMs = server.clock.now().getTime() + titles.length;
   const rows = titles.map((title, index) => {
-    const listing = buildListingBody({ title, cityId: BANGKOK_ID });
+    const listing = buildListingBody({ title, cityId: BANGKOK_CITY_ID });
     return {
       ...listing,
       ...buildListingSearchColumns(listing),
@@ -99,13 +99,13 @@ test('a search follows an edit', async () => {
 
 test('a search stays within the section, country and city', async () => {
   await createListings({
-    'Sofa in Bangkok': { cityId: BANGKOK_ID },
-    'Sofa in Chiang Mai': { cityId: CHIANG_MAI_ID },
+    'Sofa in Bangkok': { cityId: BANGKOK_CITY_ID },
+    'Sofa in Chiang Mai': { cityId: CHIANG_MAI_CITY_ID },
     'Sofa in Laos': { countryCode: 'LA' },
-    'Sofa mover': { type: 'job', cityId: BANGKOK_ID },
+    'Sofa mover': { type: 'job', cityId: BANGKOK_CITY_ID },
   });
   await insertUnrelatedListings();
-  const query = { query: 'sofa', type: 'secondHand', countryCode: 'TH', cityId: BANGKOK_ID };
+  const query = { query: 'sofa', type: 'secondHand', countryCode: 'TH', cityId: BANGKOK_CITY_ID };
   assert.deepEqual(await fetchTitles(query), ['Sofa in Bangkok']);
 });
 

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { LISTING_TYPES } from '@majung/common/content/listingSections.js';
 import { buildListingBody, createListing } from '../support/listingFixtures.js';
+import { sendReport } from '../support/moderationFixtures.js';
 import { fetchAllIds } from '../support/pagedLists.js';
 import { insertReadyMedia } from '../support/postFixtures.js';
 import { connectSocket } from '../support/socketClient.js';
@@ -12,13 +13,13 @@ import { uploadPhoto } from '../support/uploadFixtures.js';
 const server = await setUpTestServer();
 
 async function setUpListing(fields) {
-  const [author, reader] = await Promise.all([server.createUser(), server.createUser()]);
+  const [author, reader] = await server.createUsers(2);
   const listing = await createListing(author, fields);
   return { author, reader, listing, path: `/listings/${listing.id}` };
 }
 
 function reportListing(reporter, { id }, reason = 'spam') {
-  return reporter.post('/reports').send({ targetType: 'listing', targetId: id, reason });
+  return sendReport(reporter, { targetType: 'listing', targetId: id, reason });
 }
 
 function postComment(user, { id }) {
@@ -55,7 +56,7 @@ test('photos are media ids in the order sent', async () => {
 });
 
 test("another user's photo is refused and leaves no listing behind", async () => {
-  const [author, uploader] = await Promise.all([server.createUser(), server.createUser()]);
+  const [author, uploader] = await server.createUsers(2);
   const photos = [await insertReadyMedia(server, uploader)];
   await author.post('/listings').send(buildListingBody({ photos })).expect(404);
   assert.deepEqual(await fetchAllIds(author, `/users/${author.id}/listings`), []);

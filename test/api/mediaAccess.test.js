@@ -7,7 +7,12 @@ import { getMediaDirectoryKey } from '@majung/backend/services/media/mediaFiles.
 import { attachMedia, deleteUserMedia } from '@majung/backend/services/media/mediaService.js';
 import { DAY_MS } from '@majung/common/rules/dates.js';
 import { createChat } from '../support/chatFixtures.js';
-import { createAd, openReportCase, sendReport } from '../support/moderationFixtures.js';
+import {
+  createAd,
+  openReportCase,
+  resolveReportCase,
+  sendReport,
+} from '../support/moderationFixtures.js';
 import { publishPost } from '../support/postFixtures.js';
 import { setUpTestServer } from '../support/testServer.js';
 import { uploadPhoto, uploadVideo } from '../support/uploadFixtures.js';
@@ -64,7 +69,7 @@ test("a removed post's file is served to nobody", async () => {
   const photo = await uploadPhoto(server, author);
   const post = await publishPost(server, author, { mediaIds: [photo.id] });
   const { caseId } = await openReportCase(server, { targetId: post.id });
-  await admin.patch(`/admin/reports/${caseId}`).send({ resolution: 'removed' });
+  await resolveReportCase(admin, caseId, 'removed');
   for (const client of [admin, author, server.guest])
     await client.get(getFilePath(photo)).expect(404);
 });
@@ -161,11 +166,15 @@ test('cancelling an upload removes its files', async () => {
   assert.equal(hasFiles(photo), false);
 });
 
-test("neither attached media nor another user's upload can be cancelled", async () => {
+test('attached media cannot be cancelled', async () => {
   const { user, photo } = await createUserWithAvatar();
-  const otherPhoto = await uploadPhoto(server, await server.createUser());
   await user.delete(`/media/${photo.id}`).expect(404);
-  await user.delete(`/media/${otherPhoto.id}`).expect(404);
+});
+
+test("another user's upload cannot be cancelled", async () => {
+  const [uploader, otherUser] = await server.createUsers(2);
+  const photo = await uploadPhoto(server, uploader);
+  await otherUser.delete(`/media/${photo.id}`).expect(404);
 });
 
 test("deleting a user's media removes all of that user's files and no others", async () => {

@@ -26,7 +26,7 @@ async function startUpload(uploadId = randomUUID()) {
   return { user, uploadId, sendChunk };
 }
 
-async function getProcessedStatus(user, media) {
+async function fetchProcessedStatus(user, media) {
   await server.runQueuedJobs();
   return (await user.get(`/media/${media.id}`)).body.status;
 }
@@ -38,7 +38,7 @@ test('chunks of any size and in any order make one photo', async () => {
   const { user, sendChunk } = await startUpload();
   await sendChunk(2);
   await sendChunk(0);
-  assert.equal(await getProcessedStatus(user, await sendChunk(1)), 'ready');
+  assert.equal(await fetchProcessedStatus(user, await sendChunk(1)), 'ready');
 });
 
 test('an unfinished upload reports its progress and has no URL', async () => {
@@ -63,7 +63,7 @@ test('concurrent duplicate chunks make one media record', async () => {
   const { user, sendChunk } = await startUpload();
   const responses = await Promise.all([0, 0, 1, 1, 2, 2].map(sendChunk));
   assert.equal(new Set(responses.map(({ id }) => id)).size, 1);
-  assert.equal(await getProcessedStatus(user, responses[0]), 'ready');
+  assert.equal(await fetchProcessedStatus(user, responses[0]), 'ready');
 });
 
 test('two users with the same uploadId get separate media', async () => {
@@ -86,10 +86,17 @@ test('a chunkIndex past the last chunk is refused by name', async () => {
   assert.match(body.message, /body\.chunkIndex/);
 });
 
-test('a request without a file, or with a broken multipart body, is a validation error', async () => {
+test('a request without a file is refused', async () => {
   const user = await server.createUser();
   await user.post('/media').send({ uploadId: randomUUID() }).expect(400);
-  await postChunk(user, Buffer.alloc(0)).expect(400);
+});
+
+test('an empty chunk is refused', async () => {
+  await postChunk(await server.createUser(), Buffer.alloc(0)).expect(400);
+});
+
+test('a truncated multipart body is refused', async () => {
+  const user = await server.createUser();
   await user.post('/media').type('multipart/form-data; boundary=a').send('--a\r\nx').expect(400);
 });
 
@@ -121,7 +128,7 @@ test('a chunk refused by a full disk can be sent again', async (t) => {
   await Promise.all([0, 1].map(sendChunk));
   t.mock.method(server.context.adapters.fileStorage, 'storeFile', rejectWithFullDisk, { times: 1 });
   assert.equal((await sendChunk(2)).code, 'STORAGE_FULL');
-  assert.equal(await getProcessedStatus(user, await sendChunk(2)), 'ready');
+  assert.equal(await fetchProcessedStatus(user, await sendChunk(2)), 'ready');
 });
 
 test('a disk that fills during processing fails the media with STORAGE_FULL', async (t) => {

@@ -4,6 +4,7 @@ import { addDays, DAY_MS } from '@majung/common/rules/dates.js';
 import { buildListingBody, createListing, createMeetup } from '../support/listingFixtures.js';
 import { fetchAllIds } from '../support/pagedLists.js';
 import { setUpTestServer } from '../support/testServer.js';
+import { listNotificationKinds } from '../support/userFixtures.js';
 
 const server = await setUpTestServer();
 
@@ -11,7 +12,7 @@ const joinMeetup = (user, { id }) => user.put(`/listings/${id}/attendance`);
 
 /** Returns a meetup that its host and one attendee have joined. */
 async function setUpMeetup(fields) {
-  const [host, attendee, visitor] = await Promise.all([1, 2, 3].map(() => server.createUser()));
+  const [host, attendee, visitor] = await server.createUsers(3);
   const meetup = await createMeetup(host, fields);
   const { body } = await joinMeetup(attendee, meetup).expect(200);
   return {
@@ -22,10 +23,6 @@ async function setUpMeetup(fields) {
     path: `/listings/${meetup.id}`,
     threadPath: `/threads/${body.threadId}`,
   };
-}
-
-async function fetchNotificationKinds(user) {
-  return (await user.get('/notifications')).body.items.map(({ kind }) => kind);
 }
 
 test("the date and time are local to the meetup's country", async () => {
@@ -47,7 +44,7 @@ test('a meetup in the past is refused', async () => {
 
 test('of several users who take the last seat at once, one gets it', async () => {
   const { meetup, path } = await setUpMeetup({ capacity: 3 });
-  const users = await Promise.all([1, 2, 3, 4, 5, 6].map(() => server.createUser()));
+  const users = await server.createUsers(6);
   const responses = await Promise.all(users.map((user) => joinMeetup(user, meetup)));
   assert.deepEqual(responses.map(({ body }) => body.code).sort(), [
     ...Array(5).fill('MEETUP_FULL'),
@@ -116,7 +113,7 @@ test('a past meetup can still be edited', async () => {
 });
 
 test('only a meetup can be joined', async () => {
-  const [author, visitor] = await Promise.all([server.createUser(), server.createUser()]);
+  const [author, visitor] = await server.createUsers(2);
   await joinMeetup(visitor, await createListing(author)).expect(404);
 });
 
@@ -129,20 +126,20 @@ test('the capacity cannot fall below the attendee count', async () => {
 
 test('the host is notified of a new attendee', async () => {
   const { host } = await setUpMeetup();
-  assert.deepEqual(await fetchNotificationKinds(host), ['meetupJoined']);
+  assert.deepEqual(await listNotificationKinds(host), ['meetupJoined']);
 });
 
 test('attendees are notified of a new venue but not of a new description', async () => {
   const { host, attendee, path } = await setUpMeetup();
   await host.patch(path).send({ body: 'Bring water.' }).expect(200);
   await host.patch(path).send({ venue: 'Benjakitti Park' }).expect(200);
-  assert.deepEqual(await fetchNotificationKinds(attendee), ['meetupChanged']);
+  assert.deepEqual(await listNotificationKinds(attendee), ['meetupChanged']);
 });
 
 test('attendees are notified when an upcoming meetup is deleted', async () => {
   const { host, attendee, path } = await setUpMeetup();
   await host.delete(path).expect(204);
-  assert.deepEqual(await fetchNotificationKinds(attendee), ['meetupCancelled']);
+  assert.deepEqual(await listNotificationKinds(attendee), ['meetupCancelled']);
 });
 
 test('the soonest sort omits started meetups and lists undated ones last', async () => {

@@ -3,6 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import range from 'lodash-es/range.js';
 import { createChat, fetchMessages } from '../support/chatFixtures.js';
+import { createFlaggedWord } from '../support/moderationFixtures.js';
+import { fetchAllPages } from '../support/pagedLists.js';
 import { connectSocket } from '../support/socketClient.js';
 import { setUpTestServer } from '../support/testServer.js';
 import { uploadPhoto } from '../support/uploadFixtures.js';
@@ -91,18 +93,18 @@ test('a block stops messages in both directions', async () => {
   assert.equal((await recipient.sendText('Hello')).code, 'RECIPIENT_UNAVAILABLE');
 });
 
-test('catch-up pages forward and history pages backward', async () => {
-  const { threadId, sender } = await createChat(server);
-  await Promise.all(range(5).map(() => sender.sendText('Hello')));
-  async function fetchTwoPages(query) {
-    const path = `/threads/${threadId}/messages?limit=2&${query}`;
-    const { body: firstPage } = await sender.get(path);
-    const { body: secondPage } = await sender.get(`${path}&cursor=${firstPage.nextCursor}`);
-    return listNumbers([...firstPage.items, ...secondPage.items]);
-  }
-  assert.deepEqual(await fetchTwoPages('afterSequenceNumber=1'), [2, 3, 4, 5]);
-  assert.deepEqual(await fetchTwoPages('beforeSequenceNumber=5'), [4, 3, 2, 1]);
-});
+for (const [description, position, expectedNumbers] of [
+  ['catch-up pages forward', { afterSequenceNumber: 1 }, [2, 3, 4, 5]],
+  ['history pages backward', { beforeSequenceNumber: 5 }, [4, 3, 2, 1]],
+]) {
+  test(description, async () => {
+    const { threadId, sender } = await createChat(server);
+    await Promise.all(range(5).map(() => sender.sendText('Hello')));
+    const path = `/threads/${threadId}/messages`;
+    const [firstPage, secondPage] = await fetchAllPages(sender, path, { ...position, limit: 2 });
+    assert.deepEqual(listNumbers([...firstPage.items, ...secondPage.items]), expectedNumbers);
+  });
+}
 
 test("only members can load a message's photo", async () => {
   const { sender, recipient } = await createChat(server);
@@ -121,7 +123,7 @@ test("a message with another user's photo is not stored", async () => {
 
 test('a message with a listed word goes to the report queue', async () => {
   const admin = await server.createUser({ role: 'admin' });
-  await admin.post('/admin/words').send({ word: 'forbiddenword' }).expect(201);
+  await createFlaggedWord(admin, 'forbiddenword');
   const { sender } = await createChat(server);
   const { id } = await sender.sendText('This has a forbiddenword in it');
   const reportCase = await server.database('reportCases').where({ targetId: id }).first();

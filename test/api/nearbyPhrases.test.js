@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 import { DAY_MS } from '@majung/common/rules/dates.js';
-import { openReportCase } from '../support/moderationFixtures.js';
+import { fetchBody } from '../support/fetchBody.js';
+import { openReportCase, resolveReportCase } from '../support/moderationFixtures.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const ASOK = { lat: 13.7372, lng: 100.5604 };
@@ -10,7 +11,7 @@ const CHIANG_MAI = { lat: 18.79, lng: 98.98 };
 const FREE_TEXT = 'Can I sit here?';
 
 const server = await setUpTestServer();
-const users = await Promise.all(Array.from({ length: 5 }, () => server.createUser()));
+const users = await server.createUsers(5);
 const admin = await server.createUser({ role: 'admin' });
 
 beforeEach(() =>
@@ -22,13 +23,8 @@ function translateAs(clients, text, position = ASOK) {
   return Promise.all(clients.map((client) => client.post('/translate').send(body).expect(200)));
 }
 
-async function fetchPage(query = ASOK) {
-  return (
-    await server.guest
-      .get('/phrases')
-      .query({ targetLang: 'th', ...query })
-      .expect(200)
-  ).body;
+function fetchPage(query = ASOK) {
+  return fetchBody(server.guest, '/phrases', { targetLang: 'th', ...query });
 }
 
 const listTexts = async (query) => (await fetchPage(query)).items.map((item) => item.sourceText);
@@ -128,7 +124,7 @@ test('deletes which account used a phrase after 30 days', async () => {
 async function removeFreeText() {
   const [{ body: phrase }] = await translateAs(users, FREE_TEXT);
   const { caseId } = await openReportCase(server, { targetType: 'phrase', targetId: phrase.id });
-  await admin.patch(`/admin/reports/${caseId}`).send({ resolution: 'removed' }).expect(200);
+  await resolveReportCase(admin, caseId, 'removed').expect(200);
   return caseId;
 }
 
@@ -152,10 +148,7 @@ test('undoing a removal lets the text be listed again', async () => {
 
 test('a bundled phrase can only be dismissed', async () => {
   const { caseId } = await openReportCase(server, { targetType: 'phrase', targetId: 'hello' });
-  await admin
-    .patch(`/admin/reports/${caseId}`)
-    .send({ resolution: 'removed' })
-    .expect(/RESOLUTION_NOT_AVAILABLE/);
+  await resolveReportCase(admin, caseId, 'removed').expect(/RESOLUTION_NOT_AVAILABLE/);
   assert.deepEqual((await admin.get(`/admin/reports/${caseId}`)).body.availableResolutions, [
     'dismissed',
   ]);

@@ -6,7 +6,6 @@ import { setUpTestServer } from '../support/testServer.js';
 
 const server = await setUpTestServer();
 
-const createUsers = () => Promise.all([server.createUser(), server.createUser()]);
 const listInbox = async (user) => (await user.get('/notifications').expect(200)).body.items;
 
 function sendNotification(user, fields) {
@@ -15,7 +14,7 @@ function sendNotification(user, fields) {
 }
 
 test('the socket delivers the entry that the inbox lists', async () => {
-  const [user, actor] = await createUsers();
+  const [user, actor] = await server.createUsers(2);
   const client = await connectSocket(server, user);
   await sendNotification(user, { actorId: actor.id, data: { place_name: '왓 아룬' } });
   const entry = await client.waitForFrame('notification.new');
@@ -30,14 +29,14 @@ test("a user's own action adds no entry", async () => {
 });
 
 test('isSentOnce ignores a repeated action', async () => {
-  const [user, actor] = await createUsers();
+  const [user, actor] = await server.createUsers(2);
   await sendNotification(user, { actorId: actor.id, isSentOnce: true });
   await sendNotification(user, { actorId: actor.id, isSentOnce: true });
   assert.equal((await listInbox(user)).length, 1);
 });
 
 test("a blocked actor's entries are hidden", async () => {
-  const [user, actor] = await createUsers();
+  const [user, actor] = await server.createUsers(2);
   await sendNotification(user, { actorId: actor.id });
   await server.database('blocks').insert({ blockerId: user.id, blockedId: actor.id });
   assert.deepEqual(await listInbox(user), []);

@@ -11,11 +11,11 @@ import {
   createOrder,
   createStore,
   fetchOrder,
-  listNotificationKinds,
   setUpOrder,
   setUpStore,
 } from '../support/storeFixtures.js';
 import { setUpTestServer } from '../support/testServer.js';
+import { listNotificationKinds } from '../support/userFixtures.js';
 import { waitUntil } from '../support/waitUntil.js';
 
 const DELIVERY = { mode: 'delivery', address: 'Room 1204, Asok Tower' };

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { LEGAL_DOCUMENT_BY_ID } from '@majung/common/content/legal/index.js';
 import { setUpTestServer } from '../support/testServer.js';
-import { generateEmail } from '../support/userFixtures.js';
+import { generateEmail, getWrongCode } from '../support/userFixtures.js';
 
 const server = await setUpTestServer({ settings: { SUPPORT_EMAIL: 'help@majung.test' } });
 
@@ -72,7 +72,7 @@ test('a phone number without a country code is kept, with the reason', async () 
 test('a wrong code leaves the account', async () => {
   const user = await server.createUser();
   await submitIdentifier(user.authId);
-  const wrongCode = server.findSignInCode(user.authId) === '000000' ? '000001' : '000000';
+  const wrongCode = getWrongCode(server.findSignInCode(user.authId));
   await submitCode(user.authId, wrongCode).expect(400, /That code isn’t right/);
   assert.equal(await isSignedIn(user), true);
 });

@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { MINUTE_MS } from '@majung/common/rules/dates.js';
 import decodeQr from 'jsqr';
 import sharp from 'sharp';
 import { fetchAllIds } from '../support/pagedLists.js';
@@ -10,6 +9,7 @@ import {
   fetchOrder,
   payOrder,
   PROMPT_PAY_DETAILS,
+  settleCharges,
   setUpOrder,
   setUpStore,
 } from '../support/storeFixtures.js';
@@ -30,11 +30,6 @@ async function setUpQrOrder() {
   const store = await setUpOrder(server, { bankQr: PROMPT_PAY_DETAILS });
   await payOrder(store.customer, store.order, 'bankQr').expect(200);
   return store;
-}
-
-async function settleCharges() {
-  server.clock.advanceTime(2 * MINUTE_MS);
-  await server.runJob('settle-charges');
 }
 
 test('repeated order and payment requests give one order, one charge and one paymentRef', async () => {
@@ -102,7 +97,7 @@ test('a charge that never reached the provider settles as declined', async (t) =
   const { customer, order } = await setUpOrderCosting('105.00');
   t.mock.method(paymentProvider, 'createCharge', () => Promise.reject(new Error('ECONNREFUSED')));
   await payOrder(customer, order, 'card').expect(504);
-  await settleCharges();
+  await settleCharges(server);
   assert.equal((await fetchOrder(customer, order)).paymentStatus, 'declined');
 });
 
@@ -110,7 +105,7 @@ test('an unrecorded charge of an order that was cancelled meanwhile is refunded'
   const { customer, order } = await setUpOrderCosting('106.02');
   await payOrder(customer, order, 'card').expect(504);
   await advanceOrder(customer, order, 'cancelled');
-  await settleCharges();
+  await settleCharges(server);
   await server.runQueuedJobs();
   assert.deepEqual(
     listCharges('106.02').map(({ isRefunded }) => isRefunded),

@@ -11,7 +11,7 @@ import { setUpTestServer } from '../support/testServer.js';
 const ANTIMERIDIAN = { lat: -16.8, lng: 180 };
 
 const server = await setUpTestServer();
-const [author, reader] = await Promise.all([server.createUser(), server.createUser()]);
+const [author, reader] = await server.createUsers(2);
 
 function buildPostRow(fields) {
   return {

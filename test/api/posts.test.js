@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { sendReport } from '../support/moderationFixtures.js';
 import { fetchAllIds } from '../support/pagedLists.js';
 import { buildPostBody, insertReadyMedia, publishPost } from '../support/postFixtures.js';
 import { setUpTestServer } from '../support/testServer.js';
@@ -8,7 +9,7 @@ import { uploadPhoto } from '../support/uploadFixtures.js';
 const server = await setUpTestServer();
 
 async function setUpPost(fields) {
-  const [author, reader] = await Promise.all([server.createUser(), server.createUser()]);
+  const [author, reader] = await server.createUsers(2);
   const post = await publishPost(server, author, fields);
   return { author, reader, post, path: `/posts/${post.id}` };
 }
@@ -58,8 +59,8 @@ test("a deleted post's photo is no longer served", async () => {
 
 test('three reports hide a post from everybody but its author', async () => {
   const { author, post, path } = await setUpPost();
-  for (const reporter of await Promise.all([1, 2, 3].map(() => server.createUser()))) {
-    await reporter.post('/reports').send({ targetType: 'post', targetId: post.id, reason: 'spam' });
+  for (const reporter of await server.createUsers(3)) {
+    await sendReport(reporter, { targetId: post.id });
   }
   await server.guest.get(path).expect(404);
   assert.equal((await author.get(path)).body.moderationState, 'hidden');

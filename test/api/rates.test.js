@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 import { DAY_MS, HOUR_MS } from '@majung/common/rules/dates.js';
+import { fetchBody } from '../support/fetchBody.js';
 import { configureMockFeed, FEED_API_KEY } from '../support/mockFeed.js';
 import { setUpTestServer } from '../support/testServer.js';
 
@@ -10,19 +11,13 @@ beforeEach(async () => {
   await server.database.raw('DELETE FROM feeds; DELETE FROM rate_observations');
 });
 
-const createRow = (date, quote, rate) => ({ date, base: 'USD', quote, rate });
-const BAHT_ROWS = [createRow('2027-01-06', 'THB', 36), createRow('2027-01-07', 'THB', 36.5)];
+const buildRow = (date, quote, rate) => ({ date, base: 'USD', quote, rate });
+const BAHT_ROWS = [buildRow('2027-01-06', 'THB', 36), buildRow('2027-01-07', 'THB', 36.5)];
 const toUnixSeconds = (date) => Date.parse(date) / 1000;
 
 const configureFeed = (t, reply, feedFormat = 'frankfurter') =>
   configureMockFeed(t, server, { kind: 'rates', feedFormat, reply });
-const fetchQuotes = async (pairs, query) =>
-  (
-    await server.guest
-      .get('/rates')
-      .query({ pairs, ...query })
-      .expect(200)
-  ).body;
+const fetchQuotes = (pairs, query) => fetchBody(server.guest, '/rates', { pairs, ...query });
 
 test('saving a feed imports its rate and previous close', async (t) => {
   await configureFeed(t, BAHT_ROWS);
@@ -66,7 +61,7 @@ for (const pairs of ['', 'USD', 'USD-XXX', 'USD-USD', 'USD-THB-KRW', 'USD-THB,'.
 }
 
 test('historyDays adds the rates of that period', async (t) => {
-  await configureFeed(t, [createRow('2026-12-07', 'THB', 35), ...BAHT_ROWS]);
+  await configureFeed(t, [buildRow('2026-12-07', 'THB', 35), ...BAHT_ROWS]);
   const [{ history }] = await fetchQuotes('USD-THB', { historyDays: 30 });
   assert.deepEqual(history, [
     { date: '2027-01-06', rate: 36 },
@@ -84,14 +79,14 @@ test('a frozen feed does not renew fetchedAt', async (t) => {
 
 test('a revised rate renews fetchedAt', async (t) => {
   const feed = await configureFeed(t, BAHT_ROWS);
-  feed.reply = [createRow('2027-01-07', 'THB', 36.6)];
+  feed.reply = [buildRow('2027-01-07', 'THB', 36.6)];
   server.clock.advanceTime(5 * HOUR_MS);
   await server.runJob('import-rates');
   assert.match((await fetchQuotes('USD-THB'))[0].fetchedAt, /^2027-01-07T14:/);
 });
 
 test('an unusable rate does not hold up the other currencies', async (t) => {
-  await configureFeed(t, [createRow('2027-01-07', 'KRW', null), ...BAHT_ROWS, ...BAHT_ROWS]);
+  await configureFeed(t, [buildRow('2027-01-07', 'KRW', null), ...BAHT_ROWS, ...BAHT_ROWS]);
   assert.deepEqual(
     (await fetchQuotes('USD-KRW,USD-THB')).map(({ quote }) => quote),
     ['THB'],
@@ -106,8 +101,8 @@ for (const [description, changes, expectedReason] of [
     'unreachable',
   ],
   ['an empty list', { reply: [] }, 'emptyReply'],
-  ['a zero rate', { reply: [createRow('2027-01-07', 'THB', 0)] }, 'emptyReply'],
-  ['a date next year', { reply: [createRow('2028-01-07', 'THB', 40)] }, 'emptyReply'],
+  ['a zero rate', { reply: [buildRow('2027-01-07', 'THB', 0)] }, 'emptyReply'],
+  ['a date next year', { reply: [buildRow('2028-01-07', 'THB', 40)] }, 'emptyReply'],
   ['another base', { reply: [{ ...BAHT_ROWS[1], base: 'EUR', rate: 40 }] }, 'malformedReply'],
   ['truncated JSON', { reply: '[{"date":' }, 'malformedReply'],
   ['6 MB of text', { reply: ' '.repeat(6_000_000) }, 'replyTooLarge'],
@@ -123,15 +118,15 @@ for (const [description, changes, expectedReason] of [
 }
 
 test('a rate table in euros accumulates dollar history', async (t) => {
-  const createTable = (date, THB) => ({
+  const buildTable = (date, THB) => ({
     timestamp: toUnixSeconds(date),
     base: 'EUR',
     rates: { USD: 1.1, THB },
   });
-  const feed = await configureFeed(t, createTable('2027-01-06', 39.6), 'rateTable');
+  const feed = await configureFeed(t, buildTable('2027-01-06', 39.6), 'rateTable');
   assert.equal((await fetchQuotes('USD-THB'))[0].previousClose, null);
 
-  feed.reply = createTable('2027-01-07', 40.15);
+  feed.reply = buildTable('2027-01-07', 40.15);
   await feed.importNow();
   const [{ rate, previousClose }] = await fetchQuotes('USD-THB');
   assert.deepEqual([rate, previousClose], [36.5, 36]);

@@ -5,6 +5,7 @@ import {
   createFailedJob,
   createReportedPost,
   openReportCase,
+  resolveReportCase,
   sendReport,
 } from '../support/moderationFixtures.js';
 import { fetchAllIds } from '../support/pagedLists.js';
@@ -18,14 +19,12 @@ const admin = await server.createUser({ role: 'admin' });
 
 const isPostPublic = async (post) => (await server.guest.get(`/posts/${post.id}`)).ok;
 const fetchCase = async (caseId) => (await admin.get(`/admin/reports/${caseId}`)).body;
-const resolveCase = (caseId, resolution) =>
-  admin.patch(`/admin/reports/${caseId}`).send({ resolution });
 const isSuspended = async (user) =>
   (await fetchAllIds(admin, '/admin/suspensions')).includes(user.id);
 
 async function suspendUser(user) {
   const { caseId } = await openReportCase(server, { targetType: 'user', targetId: user.id });
-  return resolveCase(caseId, 'suspended');
+  return resolveReportCase(admin, caseId, 'suspended');
 }
 
 async function reportAndDeletePhotoPost() {
@@ -54,7 +53,7 @@ test("a snapshot keeps a deleted post's photo, for admins only", async () => {
 
 test('a snapshot and its photo are deleted 90 days after the decision', async () => {
   const { caseId, photoPath } = await reportAndDeletePhotoPost();
-  await resolveCase(caseId, 'removed').expect(200);
+  await resolveReportCase(admin, caseId, 'removed').expect(200);
   server.clock.advanceTime(91 * DAY_MS);
   await server.runJob('clear-expired-report-snapshots');
   await server.runJob('delete-unused-media');
@@ -65,33 +64,33 @@ test('a snapshot and its photo are deleted 90 days after the decision', async ()
 
 test('dismissing restores a hidden post', async () => {
   const { post, caseId } = await createReportedPost(server, 3);
-  await resolveCase(caseId, 'dismissed');
+  await resolveReportCase(admin, caseId, 'dismissed');
   assert.equal(await isPostPublic(post), true);
 });
 
 test('the same reporters cannot hide a post again after a dismissal', async () => {
   const { post, caseId, reporters } = await createReportedPost(server, 3);
-  await resolveCase(caseId, 'dismissed');
+  await resolveReportCase(admin, caseId, 'dismissed');
   for (const reporter of reporters) await sendReport(reporter, { targetId: post.id }).expect(201);
   assert.equal(await isPostPublic(post), true);
 });
 
 test('three new reporters can hide a post again after a dismissal', async () => {
   const { post, caseId } = await createReportedPost(server, 3);
-  await resolveCase(caseId, 'dismissed');
+  await resolveReportCase(admin, caseId, 'dismissed');
   await openReportCase(server, { targetId: post.id }, 3);
   assert.equal(await isPostPublic(post), false);
 });
 
 test('a removed post is gone for its author too', async () => {
   const { author, post, caseId } = await createReportedPost(server, 3);
-  await resolveCase(caseId, 'removed');
+  await resolveReportCase(admin, caseId, 'removed');
   assert.equal((await author.get(`/posts/${post.id}`)).status, 404);
 });
 
 test('the author is told what was removed and why', async () => {
   const { author, caseId } = await createReportedPost(server, 1, { caption: 'Buy followers' });
-  await resolveCase(caseId, 'removed');
+  await resolveReportCase(admin, caseId, 'removed');
   const [notification] = (await author.get('/notifications')).body.items;
   assert.deepEqual(notification.data, {
     targetType: 'post',
@@ -103,8 +102,8 @@ test('the author is told what was removed and why', async () => {
 test('of two parallel decisions, one is refused', async () => {
   const { caseId } = await createReportedPost(server, 3);
   const responses = await Promise.all([
-    resolveCase(caseId, 'removed'),
-    resolveCase(caseId, 'dismissed'),
+    resolveReportCase(admin, caseId, 'removed'),
+    resolveReportCase(admin, caseId, 'dismissed'),
   ]);
   assert.deepEqual(responses.map(({ status }) => status).sort(), [200, 409]);
 });
@@ -132,7 +131,7 @@ test('an admin cannot be suspended', async () => {
 test('lifting a suspension restores everything but the removed post', async () => {
   const { author, post, caseId } = await createReportedPost(server, 1);
   const otherPost = await publishPost(server, author);
-  await resolveCase(caseId, 'suspended');
+  await resolveReportCase(admin, caseId, 'suspended');
   assert.equal(await isPostPublic(otherPost), false);
   await admin.delete(`/admin/suspensions/${author.id}`);
   assert.deepEqual([await isPostPublic(otherPost), await isPostPublic(post)], [true, false]);
@@ -140,14 +139,14 @@ test('lifting a suspension restores everything but the removed post', async () =
 
 test('undoing a suspension restores the author and the post', async () => {
   const { post, caseId } = await createReportedPost(server, 3);
-  await resolveCase(caseId, 'suspended');
+  await resolveReportCase(admin, caseId, 'suspended');
   await admin.post(`/admin/reports/${caseId}/undo`).expect(200);
   assert.equal(await isPostPublic(post), true);
 });
 
 test('undoing an old decision leaves a later suspension', async () => {
   const { author, caseId } = await createReportedPost(server, 1);
-  await resolveCase(caseId, 'suspended');
+  await resolveReportCase(admin, caseId, 'suspended');
   await admin.delete(`/admin/suspensions/${author.id}`);
   server.clock.advanceTime(DAY_MS);
   await suspendUser(author);

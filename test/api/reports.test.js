@@ -56,7 +56,7 @@ test("one user's repeated reports count once, however the id is spelled", async 
 
 test('the author is told once why a post is hidden, under many parallel reports', async () => {
   const { post, author } = await createReportedPost(server, 1);
-  const reporters = await Promise.all(Array.from({ length: 12 }, () => server.createUser()));
+  const reporters = await server.createUsers(12);
   await Promise.all(reporters.map((reporter) => sendReport(reporter, { targetId: post.id })));
   const { body } = await author.get('/notifications');
   assert.deepEqual(
@@ -118,7 +118,7 @@ test('a word of only punctuation, which would match everything, is refused', asy
 });
 
 test("a block hides the blocker's post from the blocked user until it is lifted", async () => {
-  const [blocker, blockedUser] = await Promise.all([server.createUser(), server.createUser()]);
+  const [blocker, blockedUser] = await server.createUsers(2);
   const post = await publishPost(server, blocker);
   await blocker.put(`/blocks/${blockedUser.id}`);
   assert.equal(await fetchPostStatus(blockedUser, post), 404);
@@ -127,9 +127,7 @@ test("a block hides the blocker's post from the blocked user until it is lifted"
 });
 
 test('the pages of the block list hold each blocked user once', async () => {
-  const [blocker, ...users] = await Promise.all(
-    Array.from({ length: 6 }, () => server.createUser()),
-  );
+  const [blocker, ...users] = await server.createUsers(6);
   const userIds = users.map(({ id }) => id);
   await Promise.all([...userIds, ...userIds].map((id) => blocker.put(`/blocks/${id}`).expect(204)));
   assert.deepEqual((await fetchAllIds(blocker, '/blocks', { limit: 2 })).sort(), userIds.sort());

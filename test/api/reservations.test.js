@@ -5,10 +5,10 @@ import {
   buildDailyHours,
   buildReservationBody,
   createReservation,
-  listNotificationKinds,
   setUpStore,
 } from '../support/storeFixtures.js';
 import { setUpTestServer } from '../support/testServer.js';
+import { listNotificationKinds } from '../support/userFixtures.js';
 
 const server = await setUpTestServer();
 

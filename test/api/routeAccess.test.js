@@ -9,21 +9,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { listRoutes } from '@majung/backend/routes/createRouter.js';
-import { importDirectory } from '@majung/backend/utils/importDirectory.js';
 import { setUpTestServer } from '../support/testServer.js';
+import { ACCESS_ENTRIES, createCallers, getRouteName } from './routeAccess/index.js';
 
 const CALLER_NAMES = ['guest', 'user', 'otherUser', 'owner', 'admin'];
 
-const tables = await importDirectory(new URL('./routeAccess/', import.meta.url), 'Access.js');
-const entries = tables.flatMap(Object.entries);
 const server = await setUpTestServer();
-
-async function createCallers() {
-  const [user, otherUser, owner, admin] = await Promise.all(
-    ['user', 'user', 'user', 'admin'].map((role) => server.createUser({ role })),
-  );
-  return { guest: server.guest, user, otherUser, owner, admin };
-}
 
 function sendRequest(caller, routeName, { params, query = {}, body, configureRequest } = {}) {
   const [method, pathPattern] = routeName.split(' ');
@@ -37,18 +28,17 @@ function sendRequest(caller, routeName, { params, query = {}, body, configureReq
 }
 
 test('no route is missing from the tables', async () => {
-  const routes = await listRoutes();
-  const routeNames = routes.map(({ method, path }) => `${method.toUpperCase()} ${path}`);
-  const listedNames = entries.map(([routeName]) => routeName);
+  const routeNames = (await listRoutes()).map(getRouteName);
+  const listedNames = ACCESS_ENTRIES.map(([routeName]) => routeName);
   const missingNames = routeNames.filter((routeName) => !listedNames.includes(routeName));
   assert.deepEqual(missingNames, []);
 });
 
-for (const [routeName, { expected, prepareRequest }] of entries) {
+for (const [routeName, { expected, prepareRequest }] of ACCESS_ENTRIES) {
   test(`${routeName} answers each caller as expected`, async () => {
     const statusByCaller = {};
     for (const callerName of CALLER_NAMES) {
-      const callers = await createCallers();
+      const callers = await createCallers(server);
       const request = await prepareRequest?.({ server, ...callers });
       const { status } = await sendRequest(callers[callerName], routeName, request);
       statusByCaller[callerName] = status;
@@ -57,10 +47,10 @@ for (const [routeName, { expected, prepareRequest }] of entries) {
   });
 }
 
-const adminEntries = entries.filter(([routeName]) => routeName.includes(' /admin/'));
+const adminEntries = ACCESS_ENTRIES.filter(([routeName]) => routeName.includes(' /admin/'));
 for (const [routeName, { prepareRequest }] of adminEntries) {
   test(`${routeName} refuses a demoted admin's old token`, async () => {
-    const callers = await createCallers();
+    const callers = await createCallers(server);
     const request = await prepareRequest?.({ server, ...callers });
     await server.database('users').where({ id: callers.admin.id }).update({ role: 'user' });
     assert.equal((await sendRequest(callers.admin, routeName, request)).status, 403);
@@ -70,7 +60,7 @@ for (const [routeName, { prepareRequest }] of adminEntries) {
 const adminWriteEntries = adminEntries.filter(([routeName]) => !routeName.startsWith('GET '));
 for (const [routeName, { prepareRequest }] of adminWriteEntries) {
   test(`${routeName} adds an audit entry`, async () => {
-    const request = await prepareRequest?.({ server, ...(await createCallers()) });
+    const request = await prepareRequest?.({ server, ...(await createCallers(server)) });
     const admin = await server.createUser({ role: 'admin' });
     await sendRequest(admin, routeName, request);
     assert.ok(await server.database('auditEntries').where({ adminId: admin.id }).first());

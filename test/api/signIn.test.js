@@ -3,13 +3,12 @@ import { test } from 'node:test';
 import { computeKeyedHash } from '@majung/backend/utils/computeKeyedHash.js';
 import { MINUTE_MS } from '@majung/common/rules/dates.js';
 import { setUpTestServer } from '../support/testServer.js';
-import { generateEmail } from '../support/userFixtures.js';
+import { generateEmail, getWrongCode } from '../support/userFixtures.js';
 
 const server = await setUpTestServer();
 
 const postCodeRequest = (body) => server.guest.post('/auth/request-code').send(body);
 const postVerification = (body) => server.guest.post('/auth/verify').send(body);
-const getWrongCode = (code) => (code === '000000' ? '000001' : '000000');
 
 async function requestEmailCode(email = generateEmail()) {
   await postCodeRequest({ email }).expect(204);

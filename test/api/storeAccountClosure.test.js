@@ -1,30 +1,18 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import {
-  cancelOpenStoreRequests,
-  listRefundsDue,
-  stripCustomerDetails,
-} from '@majung/backend/services/stores/accountClosureService.js';
+import { fetchBody } from '../support/fetchBody.js';
 import {
   createOrder,
   createReservation,
   fetchOrder,
-  listNotificationKinds,
   payOrder,
   setUpOrder,
   setUpStore,
 } from '../support/storeFixtures.js';
 import { setUpTestServer } from '../support/testServer.js';
+import { listNotificationKinds, purgeAccount } from '../support/userFixtures.js';
 
 const server = await setUpTestServer();
-
-function closeAccount({ id }) {
-  return server.database.transaction(async (transaction) => {
-    await cancelOpenStoreRequests(transaction, server.context, id);
-    await stripCustomerDetails(transaction, id);
-    await transaction('users').where({ id }).delete();
-  });
-}
 
 const NOTICE_CASES = [
   ['owner', 'customer', ['reservationCancelled', 'orderCancelled']],
@@ -35,14 +23,14 @@ for (const [closingParty, otherParty, expectedKinds] of NOTICE_CASES) {
   test(`closing the ${closingParty}'s account cancels with notice to the ${otherParty}`, async () => {
     const store = await setUpOrder(server);
     await createReservation(server, store.customer, store);
-    await closeAccount(store[closingParty]);
+    await purgeAccount(server, store[closingParty]);
     assert.deepEqual((await listNotificationKinds(store[otherParty])).slice(0, 2), expectedKinds);
   });
 }
 
 test("an order outlives its store's owner", async () => {
   const { owner, customer, order } = await setUpOrder(server);
-  await closeAccount(owner);
+  await purgeAccount(server, owner);
   const { business, businessName, total } = await fetchOrder(customer, order);
   assert.deepEqual([business, businessName, total], [null, 'Seoul Table', '220.00']);
 });
@@ -56,7 +44,7 @@ test("a store's receipt keeps nothing personal of a deleted customer", async () 
     note: 'Ask for Minji',
   };
   const order = await createOrder(store.customer, store, { mode: 'delivery', ...details });
-  await closeAccount(store.customer);
+  await purgeAccount(server, store.customer);
   const receipt = await fetchOrder(store.owner, order);
   assert.deepEqual(
     [...Object.keys(details), 'userId', 'customer'].filter((field) => receipt[field] !== null),
@@ -68,7 +56,7 @@ test('a paid open order is listed as a refund that a deletion would make due', a
   const { owner, customer, order } = await setUpOrder(server);
   await payOrder(customer, order, 'card').expect(200);
   const refundLists = await Promise.all(
-    [owner, customer].map(({ id }) => listRefundsDue(server.database, id)),
+    [owner, customer].map(async (user) => (await fetchBody(user, '/me/refunds-due')).items),
   );
   assert.deepEqual(
     refundLists.flat().map(({ party, total }) => `${party} ${total}`),

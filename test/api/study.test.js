@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { fetchBody } from '../support/fetchBody.js';
+import { sendReport } from '../support/moderationFixtures.js';
 import { createQuizResultBody } from '../support/quizResults.js';
 import { setUpTestServer } from '../support/testServer.js';
 
@@ -14,7 +16,7 @@ const CARD = {
 
 const server = await setUpTestServer();
 
-const fetchRecord = async (user) => (await user.get('/me/study').expect(200)).body;
+const fetchRecord = (user) => fetchBody(user, '/me/study');
 const savePhrase = (user, id, fields) =>
   user.put(`/me/saved-phrases/th/${id}`).send({ sourceLang: 'ko', ...fields });
 const sendResult = (user, fields) => user.post('/quiz-results').send(createQuizResultBody(fields));
@@ -111,8 +113,9 @@ for (const [description, fields] of Object.entries({
 
 test('a wrong phrase can be reported', async () => {
   const user = await server.createUser();
-  await user
-    .post('/reports')
-    .send({ targetType: 'phrase', targetId: 'where-is.station', reason: 'other' })
-    .expect(201);
+  await sendReport(user, {
+    targetType: 'phrase',
+    targetId: 'where-is.station',
+    reason: 'other',
+  }).expect(201);
 });

@@ -41,7 +41,7 @@ async function countRemindersAfter(minuteCount, user) {
 }
 
 test('two users who open a chat with each other at once get one thread', async () => {
-  const [first, second] = await Promise.all([server.createUser(), server.createUser()]);
+  const [first, second] = await server.createUsers(2);
   const responses = await Promise.all([
     first.post('/threads').send({ userId: second.id }).expect(201),
     second.post('/threads').send({ userId: first.id }).expect(201),
@@ -59,7 +59,7 @@ test('the subject of a user thread is the other member', async () => {
 });
 
 test("each user gets their own thread with a subject's author", async () => {
-  const [author, first, second] = await Promise.all([1, 2, 3].map(() => server.createUser()));
+  const [author, first, second] = await server.createUsers(3);
   const openThread = ({ id: userId }) =>
     openDirectThread(server.context, { subjectType: 'club', subjectId: author.id, userId });
   assert.equal(await openThread(first), await openThread(first));

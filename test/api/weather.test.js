@@ -2,12 +2,13 @@ import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 import { addDays, DAY_MS, HOUR_MS } from '@majung/common/rules/dates.js';
 import { buildOpenMeteoReply } from '../../dev/fakes/fakeWeatherFeed.js';
+import { BANGKOK_CITY_ID } from '../support/countryFixtures.js';
+import { fetchBody } from '../support/fetchBody.js';
 import { configureMockFeed } from '../support/mockFeed.js';
 import { setUpTestServer } from '../support/testServer.js';
 
-const BANGKOK_ID = '1609350';
-const LONDON_ID = '2643743';
-const TORONTO_ID = '6167865';
+const LONDON_CITY_ID = '2643743';
+const TORONTO_CITY_ID = '6167865';
 // 15:00 on 1 March in Toronto, and 03:00 on 2 March in Bangkok.
 const START_TIME = '2027-03-01T20:00:00Z';
 
@@ -21,7 +22,7 @@ beforeEach(async () => {
 
 const repeatDaily = (value) => Array(9).fill(value);
 
-function createBangkokReply(changes) {
+function buildBangkokReply(changes) {
   return {
     daily: {
       time: repeatDaily('2027-03-02').map((date, index) => addDays(date, index)),
@@ -47,12 +48,11 @@ async function configureFeed(
   return feed;
 }
 
-const fetchDays = async (cityId) =>
-  (await server.guest.get('/weather').query({ cityId }).expect(200)).body;
+const fetchDays = (cityId) => fetchBody(server.guest, '/weather', { cityId });
 
 test("a row holds the feed's values", async (t) => {
-  await configureFeed(t, createBangkokReply());
-  const [{ fetchedAt, ...day }] = await fetchDays(BANGKOK_ID);
+  await configureFeed(t, buildBangkokReply());
+  const [{ fetchedAt, ...day }] = await fetchDays(BANGKOK_CITY_ID);
   assert.deepEqual(day, {
     date: '2027-03-02',
     minC: 24.1,
@@ -64,21 +64,21 @@ test("a row holds the feed's values", async (t) => {
 
 test("each city's first row is its own date", async (t) => {
   await configureFeed(t);
-  assert.equal((await fetchDays(TORONTO_ID))[0].date, '2027-03-01');
-  assert.equal((await fetchDays(BANGKOK_ID))[0].date, '2027-03-02');
+  assert.equal((await fetchDays(TORONTO_CITY_ID))[0].date, '2027-03-01');
+  assert.equal((await fetchDays(BANGKOK_CITY_ID))[0].date, '2027-03-02');
 });
 
 test('a city is imported on its first request only', async (t) => {
   const feed = await configureFeed(t);
-  assert.equal((await fetchDays(TORONTO_ID)).length, 7);
-  await fetchDays(TORONTO_ID);
+  assert.equal((await fetchDays(TORONTO_CITY_ID)).length, 7);
+  await fetchDays(TORONTO_CITY_ID);
   assert.equal(feed.requests.length, 1);
 });
 
 async function createUserAtImportLimit() {
   const user = await server.createUser();
   await server.database('rateLimits').delete();
-  await user.get('/weather').query({ cityId: TORONTO_ID }).expect(200);
+  await user.get('/weather').query({ cityId: TORONTO_CITY_ID }).expect(200);
   await server.database('rateLimits').whereLike('key', 'cityImports:%').update({ points: 300 });
   return user;
 }
@@ -86,20 +86,20 @@ async function createUserAtImportLimit() {
 test("a client's 301st city import in an hour is refused before it reaches the feed", async (t) => {
   const feed = await configureFeed(t);
   const user = await createUserAtImportLimit();
-  await user.get('/weather').query({ cityId: LONDON_ID }).expect(429);
+  await user.get('/weather').query({ cityId: LONDON_CITY_ID }).expect(429);
   assert.equal(feed.requests.length, 1);
 });
 
 test('a client at the import limit still gets a stored forecast', async (t) => {
   await configureFeed(t);
   const user = await createUserAtImportLimit();
-  const { body } = await user.get('/weather').query({ cityId: TORONTO_ID }).expect(200);
+  const { body } = await user.get('/weather').query({ cityId: TORONTO_CITY_ID }).expect(200);
   assert.equal(body.length, 7);
 });
 
 test('simultaneous first requests all get seven rows', async (t) => {
   await configureFeed(t);
-  const forecasts = await Promise.all([1, 2, 3].map(() => fetchDays(TORONTO_ID)));
+  const forecasts = await Promise.all([1, 2, 3].map(() => fetchDays(TORONTO_CITY_ID)));
   assert.deepEqual(
     forecasts.map((days) => days.length),
     [7, 7, 7],
@@ -110,7 +110,7 @@ test('seven rows remain after local midnight without the feed', async (t) => {
   const feed = await configureFeed(t);
   feed.httpStatus = 503;
   server.clock.advanceTime(DAY_MS);
-  const days = await fetchDays(BANGKOK_ID);
+  const days = await fetchDays(BANGKOK_CITY_ID);
   assert.deepEqual([days[0].date, days.length], ['2027-03-03', 7]);
 });
 
@@ -118,21 +118,21 @@ test('the remaining days are served while the feed fails', async (t) => {
   const feed = await configureFeed(t);
   feed.httpStatus = 503;
   server.clock.advanceTime(5 * DAY_MS);
-  assert.equal((await fetchDays(BANGKOK_ID)).length, 4);
+  assert.equal((await fetchDays(BANGKOK_CITY_ID)).length, 4);
 });
 
 test('a missing probability stays null', async (t) => {
-  await configureFeed(t, createBangkokReply({ precipitation_probability_max: repeatDaily(null) }));
-  assert.equal((await fetchDays(BANGKOK_ID))[0].precipPct, null);
+  await configureFeed(t, buildBangkokReply({ precipitation_probability_max: repeatDaily(null) }));
+  assert.equal((await fetchDays(BANGKOK_CITY_ID))[0].precipPct, null);
 });
 
 test('the job refreshes the cities in use with one request', async (t) => {
   const feed = await configureFeed(t);
-  await Promise.all([BANGKOK_ID, TORONTO_ID].map(fetchDays));
+  await Promise.all([BANGKOK_CITY_ID, TORONTO_CITY_ID].map(fetchDays));
   server.clock.advanceTime(4 * HOUR_MS);
   await server.runJob('import-weather');
   assert.equal(feed.requests.at(-1).get('timezone'), 'Asia/Bangkok,America/Toronto');
-  assert.match((await fetchDays(TORONTO_ID))[0].fetchedAt, /^2027-03-02T00:.*Z$/);
+  assert.match((await fetchDays(TORONTO_CITY_ID))[0].fetchedAt, /^2027-03-02T00:.*Z$/);
 });
 
 for (const [description, elapsedMs] of [
@@ -141,7 +141,7 @@ for (const [description, elapsedMs] of [
 ]) {
   test(`the job skips a city ${description}`, async (t) => {
     const feed = await configureFeed(t);
-    await fetchDays(BANGKOK_ID);
+    await fetchDays(BANGKOK_CITY_ID);
     server.clock.advanceTime(elapsedMs);
     await server.runJob('import-weather');
     assert.equal(feed.requests.length, 0);
@@ -151,30 +151,30 @@ for (const [description, elapsedMs] of [
 for (const [description, reply] of [
   ['an error body', { error: true, reason: 'Daily limit exceeded' }],
   ['no location', []],
-  ['only null temperatures', createBangkokReply({ temperature_2m_max: repeatDaily(null) })],
-  ['series of different lengths', createBangkokReply({ temperature_2m_min: [20] })],
-  ['an impossible temperature', createBangkokReply({ temperature_2m_max: repeatDaily(300) })],
+  ['only null temperatures', buildBangkokReply({ temperature_2m_max: repeatDaily(null) })],
+  ['series of different lengths', buildBangkokReply({ temperature_2m_min: [20] })],
+  ['an impossible temperature', buildBangkokReply({ temperature_2m_max: repeatDaily(300) })],
 ]) {
   test(`a reply with ${description} keeps the last good forecast`, async (t) => {
     const feed = await configureFeed(t);
-    const expectedDays = await fetchDays(BANGKOK_ID);
+    const expectedDays = await fetchDays(BANGKOK_CITY_ID);
     feed.reply = reply;
     await feed.importNow();
     assert.equal((await feed.fetchState()).status, 'failing');
-    assert.deepEqual(await fetchDays(BANGKOK_ID), expectedDays);
+    assert.deepEqual(await fetchDays(BANGKOK_CITY_ID), expectedDays);
   });
 }
 
 test('a day without temperatures does not replace the stored day', async (t) => {
-  const feed = await configureFeed(t, createBangkokReply());
-  feed.reply = createBangkokReply({ temperature_2m_max: repeatDaily(30).with(0, null) });
+  const feed = await configureFeed(t, buildBangkokReply());
+  feed.reply = buildBangkokReply({ temperature_2m_max: repeatDaily(30).with(0, null) });
   await feed.importNow();
-  const [firstDay, secondDay] = await fetchDays(BANGKOK_ID);
+  const [firstDay, secondDay] = await fetchDays(BANGKOK_CITY_ID);
   assert.deepEqual([firstDay.maxC, secondDay.maxC], [33.4, 30]);
 });
 
 test('without a feed, a forecast has no rows', async () => {
-  assert.deepEqual(await fetchDays(BANGKOK_ID), []);
+  assert.deepEqual(await fetchDays(BANGKOK_CITY_ID), []);
 });
 
 test('an unknown city is not found', async () => {

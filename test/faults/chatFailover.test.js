@@ -18,7 +18,7 @@ const server = await setUpTestServer();
 
 /** Returns a client for each of a new thread's two members, on different instances. */
 async function startThreadClients(instances) {
-  const users = await Promise.all([server.createUser(), server.createUser()]);
+  const users = await server.createUsers(2);
   const { body: thread } = await users[0].post('/threads').send({ userId: users[1].id });
   return users.map((user, index) =>
     startChatClient({ user, threadId: thread.id, getServerUrl: () => instances[index].url }),

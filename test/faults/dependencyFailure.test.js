@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { rm, writeFile } from 'node:fs/promises';
 import { test } from 'node:test';
+import { BANGKOK_CITY_ID } from '../support/countryFixtures.js';
 import { buildListingBody } from '../support/listingFixtures.js';
 import { createPhotoBytes } from '../support/mediaFixtures.js';
 import { setUpTestServer } from '../support/testServer.js';
@@ -13,7 +14,6 @@ import { startPendingHttpServer } from './support/pendingHttpServer.js';
 
 // More than the database pool's size, so that a request holding a connection would block the rest.
 const WAITING_REQUEST_COUNT = 12;
-const BANGKOK_CITY_ID = '1609350';
 
 const server = await setUpTestServer();
 

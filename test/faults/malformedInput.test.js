@@ -5,13 +5,13 @@ import { after, test } from 'node:test';
 import { inspect } from 'node:util';
 import { listRoutes } from '@majung/backend/routes/createRouter.js';
 import frameRoutes from '@majung/backend/sockets/frameRoutes.js';
-import { importDirectory } from '@majung/backend/utils/importDirectory.js';
 import {
   editedListingSchema,
   listingChangesSchema,
 } from '@majung/common/schemas/listingSchemas.js';
 import { chunkSchema } from '@majung/common/schemas/mediaSchemas.js';
 import chunk from 'lodash-es/chunk.js';
+import { ACCESS_ENTRIES, createCallers, getRouteName } from '../api/routeAccess/index.js';
 import { createChat } from '../support/chatFixtures.js';
 import { buildListingBody } from '../support/listingFixtures.js';
 import { startMockSmtpServer } from '../support/mockSmtpServer.js';
@@ -21,13 +21,12 @@ import { startInstance } from './support/instance.js';
 import { applyChanges, generateCases } from './support/malformedCases.js';
 import { MALFORMED_DOCUMENTS, MALFORMED_VALUES } from './support/malformedValues.js';
 
-const CALLER_NAMES = ['user', 'otherUser', 'owner', 'admin'];
+const SIGNED_IN_CALLER_NAMES = ['user', 'otherUser', 'owner', 'admin'];
 const INPUT_PARTS = ['params', 'query', 'body'];
 const CONCURRENT_REQUEST_COUNT = 8;
 const FAILURE_CODES = ['INTERNAL_ERROR', 'SERVICE_UNAVAILABLE'];
 
-const tables = await importDirectory(new URL('../api/routeAccess/', import.meta.url), 'Access.js');
-const accessByRouteName = Object.assign({}, ...tables);
+const accessByRouteName = Object.fromEntries(ACCESS_ENTRIES);
 const server = await setUpTestServer();
 const smtpServer = await startMockSmtpServer();
 const instance = await startInstance({ after }, server, { settings: { SMTP_URL: smtpServer.url } });
@@ -69,13 +68,10 @@ async function sendRequest(route, input) {
 
 /** Resolves to the `{ token, params, query, body }` of a request that succeeds. */
 async function prepareExample({ expected, prepareRequest }) {
-  const users = await Promise.all(
-    CALLER_NAMES.map((name) => server.createUser({ role: name === 'admin' ? 'admin' : 'user' })),
-  );
-  const callers = Object.fromEntries(CALLER_NAMES.map((name, index) => [name, users[index]]));
-  const request = await prepareRequest?.({ server, guest: server.guest, ...callers });
+  const callers = await createCallers(server);
+  const request = await prepareRequest?.({ server, ...callers });
   const { params = {}, query = {}, body = {} } = request ?? {};
-  const { token } = callers[CALLER_NAMES.find((name) => expected[name] < 300)];
+  const { token } = callers[SIGNED_IN_CALLER_NAMES.find((name) => expected[name] < 300)];
   return JSON.parse(JSON.stringify({ token, params, query, body }));
 }
 
@@ -104,7 +100,7 @@ const routesWithInput = (await listRoutes()).filter((route) =>
   INPUT_PARTS.some((part) => route[part]),
 );
 for (const route of routesWithInput) {
-  const routeName = `${route.method.toUpperCase()} ${route.path}`;
+  const routeName = getRouteName(route);
 
   test(`${routeName} handles malformed input`, async () => {
     const access = accessByRouteName[routeName];

@@ -1,9 +1,8 @@
 import assert from 'node:assert/strict';
 import { json as readJson } from 'node:stream/consumers';
 import { test } from 'node:test';
-import { MINUTE_MS } from '@majung/common/rules/dates.js';
 import { createFakePaymentProvider } from '../../dev/fakes/fakePaymentProvider.js';
-import { fetchOrder, payOrder, setUpOrder } from '../support/storeFixtures.js';
+import { fetchOrder, payOrder, settleCharges, setUpOrder } from '../support/storeFixtures.js';
 import { setUpTestServer } from '../support/testServer.js';
 import { FAULT_ENTRY_PATH, startInstance } from './support/instance.js';
 import { startPendingHttpServer } from './support/pendingHttpServer.js';
@@ -28,11 +27,6 @@ async function killDuringPayment(t, price) {
   return { customer, order, charge };
 }
 
-async function settleCharges() {
-  server.clock.advanceTime(2 * MINUTE_MS);
-  await server.runJob('settle-charges');
-}
-
 test('paying again after a kill does not charge twice', async (t) => {
   const { customer, order, charge } = await killDuringPayment(t, '110');
   await paymentProvider.createCharge(charge);
@@ -47,7 +41,7 @@ test("a killed instance's charge is recorded without the customer's help", async
   const { customer, order, charge } = await killDuringPayment(t, '120');
   await paymentProvider.createCharge(charge);
 
-  await settleCharges();
+  await settleCharges(server);
 
   assert.equal((await fetchOrder(customer, order)).paymentStatus, 'paid');
   assert.equal(countCharges(order), 1);
@@ -55,7 +49,7 @@ test("a killed instance's charge is recorded without the customer's help", async
 
 test("a killed instance's charge that arrives after another payment takes no money", async (t) => {
   const { customer, order, charge } = await killDuringPayment(t, '130');
-  await settleCharges();
+  await settleCharges(server);
   await payOrder(customer, order, 'card').expect(200);
 
   await paymentProvider.createCharge(charge);

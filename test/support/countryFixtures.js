@@ -1,3 +1,5 @@
+export const BANGKOK_CITY_ID = '1609350';
+
 /** The least that a new country requires. */
 export const CAMBODIA = {
   code: 'KH',
@@ -5,7 +7,7 @@ export const CAMBODIA = {
   timeZones: ['Asia/Phnom_Penh'],
 };
 
-export function createAppLink(countryCode) {
+export function buildAppLink(countryCode) {
   return {
     countryCode,
     kind: 'local',

@@ -25,13 +25,15 @@ export function sendReport(reporter, report) {
 
 /** Sends `report` in parallel as `reporterCount` new users. Returns them with the open case's id. */
 export async function openReportCase(server, report, reporterCount = 1) {
-  const reporters = await Promise.all(
-    Array.from({ length: reporterCount }, () => server.createUser()),
-  );
+  const reporters = await server.createUsers(reporterCount);
   await Promise.all(reporters.map((reporter) => sendReport(reporter, report).expect(201)));
   const conditions = { targetId: report.targetId, state: 'open' };
   const { id } = await server.database('reportCases').where(conditions).first('id');
   return { caseId: id, reporters };
+}
+
+export function resolveReportCase(admin, caseId, resolution) {
+  return admin.patch(`/admin/reports/${caseId}`).send({ resolution });
 }
 
 /** Returns the id of a suspension notice for `userId` that has used up its attempts. */

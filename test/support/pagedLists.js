@@ -1,13 +1,11 @@
+import { fetchBody } from './fetchBody.js';
+
 /** Follows `nextCursor` to the end of a list and returns its pages. */
 export async function fetchAllPages(client, path, query) {
   const pages = [];
   do {
     const cursor = pages.at(-1)?.nextCursor;
-    const { body } = await client
-      .get(path)
-      .query({ ...query, cursor })
-      .expect(200);
-    pages.push(body);
+    pages.push(await fetchBody(client, path, { ...query, cursor }));
   } while (pages.at(-1).nextCursor);
   return pages;
 }

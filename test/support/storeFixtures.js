@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { addDays, DAY_MS } from '@majung/common/rules/dates.js';
+import { addDays, DAY_MS, MINUTE_MS } from '@majung/common/rules/dates.js';
 import { getZonedDate } from '@majung/common/rules/timeZones.js';
 
 export const SUKHUMVIT = { lat: 13.7372, lng: 100.5588 };
@@ -78,6 +78,12 @@ export function payOrder(customer, order, paymentMethod) {
   return customer.post(`/orders/${order.id}/pay`).send({ paymentMethod });
 }
 
+/** Runs the job that resolves each charge whose outcome the provider has not reported. */
+export async function settleCharges(server) {
+  server.clock.advanceTime(2 * MINUTE_MS);
+  await server.runJob('settle-charges');
+}
+
 /** Moves `order` through `statuses` as `user`, and resolves to its last state. */
 export async function advanceOrder(user, order, ...statuses) {
   let response;
@@ -94,15 +100,6 @@ export function buildReservationBody(server, { business }, fields) {
 export async function createReservation(server, customer, store, fields) {
   const body = buildReservationBody(server, store, fields);
   return (await customer.post('/reservations').send(body).expect(201)).body;
-}
-
-export async function requestFreshCode(server, { authId }) {
-  await server.guest.post('/auth/request-code').send({ email: authId });
-  return server.findSignInCode(authId);
-}
-
-export async function listNotificationKinds(user) {
-  return (await user.get('/notifications')).body.items.map(({ kind }) => kind);
 }
 
 /** Resolves to a new store's `{ owner, business, menuItem }` with a new `customer`. */

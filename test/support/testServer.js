@@ -70,6 +70,12 @@ export async function startTestServer({
   });
   if (servesBrowser) acceptSubprotocolToken(httpServer);
 
+  /** Returns a new account's fields and `token`, with request methods signed in as it. */
+  async function createUser(columns) {
+    const { user, token } = await createSignedInUser(context, columns);
+    return { ...user, token, ...createHttpClient(config.publicUrl, token) };
+  }
+
   return {
     url: config.publicUrl,
     context,
@@ -82,12 +88,8 @@ export async function startTestServer({
     findSignInCode: (authId) =>
       /\d{6}/.exec(sentMessages.findLast(({ to }) => to === authId).text)[0],
     seedDemoData: (seedNames) => seedDemoData(context, seedNames),
-
-    /** Returns a new account's fields and `token`, with request methods signed in as it. */
-    async createUser(columns) {
-      const { user, token } = await createSignedInUser(context, columns);
-      return { ...user, token, ...createHttpClient(config.publicUrl, token) };
-    },
+    createUser,
+    createUsers: (userCount) => Promise.all(Array.from({ length: userCount }, () => createUser())),
 
     async stop() {
       await stop();

@@ -18,3 +18,25 @@ export async function createSignedInUser(context, columns) {
   });
   return { user, token: await startSession(context, user) };
 }
+
+export async function requestFreshCode(server, { authId }) {
+  await server.guest.post('/auth/request-code').send({ email: authId });
+  return server.findSignInCode(authId);
+}
+
+export function getWrongCode(code) {
+  return code === '000000' ? '000001' : '000000';
+}
+
+export async function listNotificationKinds(user) {
+  return (await user.get('/notifications')).body.items.map(({ kind }) => kind);
+}
+
+export function requestDeletion(user) {
+  return user.post('/me/deletion-request').expect(204);
+}
+
+export async function purgeAccount(server, user) {
+  await requestDeletion(user);
+  await server.runQueuedJobs();
+}

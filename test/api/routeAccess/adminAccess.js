@@ -5,6 +5,7 @@ import {
   createFailedJob,
   createFlaggedWord,
   openReportCase,
+  resolveReportCase,
 } from '../../support/moderationFixtures.js';
 import { allowAdmin, allowEveryone } from './expectations.js';
 
@@ -15,7 +16,7 @@ async function prepareCaseParams({ server, owner }) {
 
 async function suspendOwner(callers) {
   const params = await prepareCaseParams(callers);
-  await callers.admin.patch(`/admin/reports/${params.id}`).send({ resolution: 'suspended' });
+  await resolveReportCase(callers.admin, params.id, 'suspended');
   return { params: { ...params, userId: callers.owner.id } };
 }
 

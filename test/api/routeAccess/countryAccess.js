@@ -1,6 +1,6 @@
 import { THAILAND } from '@majung/common/content/countries/thailand.js';
 import { LAOS_DECLARATION } from '@majung/common/content/declarations/laos.js';
-import { CAMBODIA, createAppLink } from '../../support/countryFixtures.js';
+import { CAMBODIA, buildAppLink } from '../../support/countryFixtures.js';
 import { allowAdmin, allowEveryone } from './expectations.js';
 
 const countryRead = {
@@ -24,7 +24,7 @@ export default {
   'GET /countries/:code/declaration-template': countryRead,
   'GET /countries/:code/app-links': countryRead,
   ...createAdminEntries('/admin/declaration-templates', 'LA', LAOS_DECLARATION),
-  ...createAdminEntries('/admin/app-links', 'th-grab', createAppLink('TH')),
+  ...createAdminEntries('/admin/app-links', 'th-grab', buildAppLink('TH')),
   ...createAdminEntries('/admin/countries', 'TH', THAILAND),
   'DELETE /admin/countries/:id': {
     expected: allowAdmin(204),

@@ -1,7 +1,5 @@
 import { buildListingBody, createMeetup } from '../../support/listingFixtures.js';
-import { allowEveryone, allowSignedIn } from './expectations.js';
-
-const allowOnlyOwner = (status) => ({ ...allowSignedIn(403), owner: status });
+import { allowEveryone, allowOwner, allowSignedIn } from './expectations.js';
 
 async function prepareRequest({ owner }) {
   return { params: { id: (await createMeetup(owner)).id } };
@@ -14,8 +12,8 @@ export default {
     prepareRequest: () => ({ body: buildListingBody() }),
   },
   'GET /listings/:id': { expected: allowEveryone(), prepareRequest },
-  'PATCH /listings/:id': { expected: allowOnlyOwner(200), prepareRequest },
-  'DELETE /listings/:id': { expected: allowOnlyOwner(204), prepareRequest },
+  'PATCH /listings/:id': { expected: allowOwner(200), prepareRequest },
+  'DELETE /listings/:id': { expected: allowOwner(204), prepareRequest },
   'PUT /listings/:id/favorite': { expected: allowSignedIn(204), prepareRequest },
   'DELETE /listings/:id/favorite': { expected: allowSignedIn(204), prepareRequest },
   'PUT /listings/:id/attendance': { expected: allowSignedIn(), prepareRequest },

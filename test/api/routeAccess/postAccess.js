@@ -5,15 +5,7 @@ import {
   createComment,
   publishPost,
 } from '../../support/postFixtures.js';
-import { allowEveryone, allowSignedIn } from './expectations.js';
-
-const allowAuthor = (status) => ({
-  guest: 401,
-  user: 403,
-  otherUser: 403,
-  owner: status,
-  admin: 403,
-});
+import { allowEveryone, allowOwner, allowSignedIn } from './expectations.js';
 
 async function preparePostRequest({ server, owner }) {
   return { params: { id: (await publishPost(server, owner)).id } };
@@ -33,12 +25,12 @@ export default {
     prepareRequest: async ({ server, owner }) => ({ body: await buildPostBody(server, owner) }),
   },
   'GET /posts/:id': { expected: allowEveryone(), prepareRequest: preparePostRequest },
-  'PATCH /posts/:id': { expected: allowAuthor(200), prepareRequest: preparePostRequest },
+  'PATCH /posts/:id': { expected: allowOwner(200), prepareRequest: preparePostRequest },
   'DELETE /posts': {
     expected: allowSignedIn(204),
     prepareRequest: () => ({ query: { clientId: randomUUID() } }),
   },
-  'DELETE /posts/:id': { expected: allowAuthor(204), prepareRequest: preparePostRequest },
+  'DELETE /posts/:id': { expected: allowOwner(204), prepareRequest: preparePostRequest },
   'PUT /posts/:id/like': reactionAccess,
   'DELETE /posts/:id/like': reactionAccess,
   'PUT /posts/:id/save': reactionAccess,

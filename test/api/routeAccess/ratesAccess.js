@@ -1,6 +1,7 @@
 import { replaceImportFeed } from '@majung/backend/models/importFeedModel.js';
 import memoize from 'lodash-es/memoize.js';
 import { startFakeFeedServer } from '../../../dev/fakes/fakeFeedServer.js';
+import { BANGKOK_CITY_ID } from '../../support/countryFixtures.js';
 import { allowAdmin, allowEveryone } from './expectations.js';
 
 const startFeedServerOnce = memoize(startFakeFeedServer);
@@ -22,7 +23,7 @@ export default {
   'GET /cities': { expected: allowEveryone() },
   'GET /weather': {
     expected: allowEveryone(),
-    prepareRequest: () => ({ query: { cityId: '1609350' } }),
+    prepareRequest: () => ({ query: { cityId: BANGKOK_CITY_ID } }),
   },
   'GET /admin/feeds': { expected: allowAdmin() },
   'PUT /admin/feeds/rates': describeFeedUpdate('rates'),

@@ -1,14 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import * as storeFixtures from '../../support/storeFixtures.js';
-import { allowAdmin, allowEveryone, allowSignedIn } from './expectations.js';
+import { requestFreshCode } from '../../support/userFixtures.js';
+import { allowAdmin, allowEveryone, allowOwner, allowSignedIn } from './expectations.js';
 
-const allowOwner = (status = 200) => ({
-  guest: 401,
-  user: 403,
-  otherUser: 403,
-  owner: status,
-  admin: 403,
-});
 const allowParties = ({ user = 200, owner = 200 } = {}) => ({
   guest: 401,
   user,
@@ -64,7 +58,7 @@ export default {
   'PUT /businesses/:id/payment-details': defineAccess(allowOwner(), {
     buildBody: async ({ server, owner }) => ({
       bankQr: null,
-      code: await storeFixtures.requestFreshCode(server, owner),
+      code: await requestFreshCode(server, owner),
     }),
   }),
   'GET /businesses/:id/menu-items': defineAccess(allowEveryone()),
