@@ -92,7 +92,11 @@ export async function startTestServer({
     createUsers: (userCount) => Promise.all(Array.from({ length: userCount }, () => createUser())),
 
     async stop() {
-      await stop();
+      const stopPromise = stop();
+      // After an aborted request, Node's fetch opens a connection and sends nothing on it. The
+      // server does not count that as idle, and would wait for its whole drain timeout.
+      httpServer.closeAllConnections();
+      await stopPromise;
       await testSettings.cleanUp();
     },
   };
