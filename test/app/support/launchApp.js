@@ -1,6 +1,9 @@
+import './rendererSetup.js';
 import App from '@majung/mobile/App.js';
+import { TAB_ROUTES } from '@majung/mobile/navigation/TabNavigator.js';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { buildOnboardedStorage } from '../../support/phoneStorage.js';
 import { createTestPhone } from './testPhone.js';
 
@@ -13,9 +16,12 @@ async function renderApp({ adapters, simulator }) {
   });
 }
 
+const findTab = (link) => TAB_ROUTES.find(({ path }) => `/${path}` === link?.split('?')[0]);
+
 /**
  * Renders the whole app against `server`: as a guest, as `user`, or with `isFreshInstall` before
- * onboarding. Returns the phone of `createTestPhone` with `openLink`, `setConditions` and `restart`.
+ * onboarding. It shows Home, or the screen at `link`. Returns the phone of `createTestPhone` with
+ * `openLink`, `setConditions` and `restart`.
  */
 export async function launchApp(server, { user, settings, conditions, link, isFreshInstall } = {}) {
   const phone = createTestPhone(server.url, conditions);
@@ -27,6 +33,9 @@ export async function launchApp(server, { user, settings, conditions, link, isFr
 
   const openLink = (path) =>
     act(async () => phone.simulator.getState().tapNotification({ link: path }));
+  // A launch on another tab does not render Home.
+  const tab = findTab(link);
+  if (tab) Linking.getInitialURL.mockResolvedValueOnce(`majung://${tab.path}`);
   await renderApp(phone);
   if (link) await openLink(link);
 

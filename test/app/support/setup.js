@@ -1,7 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { timeoutManager } from '@tanstack/react-query';
-import { configure } from '@testing-library/react-native';
-import { setUpTests } from 'react-native-reanimated';
 import { discardDelayedWrites } from './mocks/queryPersister.js';
 
 jest.mock('@gorhom/bottom-sheet', () => require('./mocks/bottomSheet.js'));
@@ -29,13 +27,6 @@ timeoutManager.setTimeoutProvider({
   clearInterval: (timer) => clearInterval(timer),
 });
 
-setUpTests();
-configure({ asyncUtilTimeout: 20_000 });
-
-// The app talks to a real server, whose responses arrive outside any act() scope.
-beforeAll(() => {
-  global.IS_REACT_ACT_ENVIRONMENT = false;
-});
 beforeEach(async () => {
   discardDelayedWrites();
   await AsyncStorage.clear();
