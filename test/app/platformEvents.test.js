@@ -3,7 +3,7 @@ import { BackHandler, Linking, Platform } from 'react-native';
 import { setUpAppTestServer } from './support/appTestServer.js';
 import { launchApp } from './support/launchApp.js';
 import { mockNativeEvents } from './support/nativeEvents.js';
-import { enterText, findHeading, pressControl } from './support/userActions.js';
+import { enterText, findHeading, pickDateTime, pressControl } from './support/userActions.js';
 
 const server = setUpAppTestServer();
 const emitUrl = mockNativeEvents(Linking);
@@ -78,11 +78,33 @@ test('an open sheet hides its screen from TalkBack', async () => {
   );
 });
 
+test("an app link opens this platform's store", async () => {
+  const app = await launchApp(server, { link: '/countries/TH/apps' });
+  await pressControl('Grab', 'link');
+  expect(app.simulator.getState().openedUrls).toEqual([
+    Platform.select({
+      ios: 'https://apps.apple.com/app/id647268330',
+      android: 'https://play.google.com/store/apps/details?id=com.grabtaxi.passenger',
+    }),
+  ]);
+});
+
+test.each([
+  ['Date', '2099-05-01', /May 1/],
+  ['Local time', '2099-05-01T07:30', /7:30/],
+])("this platform's picker fills the field %s", async (label, value, expectedText) => {
+  const name = new RegExp(`^${label}`);
+  await launchApp(server, { user: await server.createUser(), link: '/listings/new?type=meetup' });
+  await pressControl(name);
+  await pickDateTime(value);
+  expect(await screen.findByRole('button', { name })).toHaveTextContent(expectedText);
+});
+
 if (Platform.OS === 'android') {
   test('the back button closes a sheet and keeps its screen', async () => {
     await openCitySheet();
     await pressBackButton();
-    await waitFor(() => expect(querySheetField()).toBeNull());
+    await waitFor(() => expect(querySheetField()).not.toBeOnTheScreen());
     expect(await findHeading('Weather')).toBeVisible();
   });
 
