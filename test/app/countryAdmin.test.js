@@ -143,5 +143,5 @@ test('a deleted app link leaves the list that travelers see', async () => {
 
   await app.openLink('/countries/TH/apps');
   await screen.findByRole('link', { name: 'Grab' });
-  await waitFor(() => expect(screen.queryByText('Bolt')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Bolt')).not.toBeOnTheScreen());
 });

@@ -124,7 +124,7 @@ test('unpinned and removed pairs stay off Home after a restart', async () => {
   await pressControl('Show USD → THB on Home', 'checkbox');
   await pressControl('Remove THB → KRW');
   await pressControl('Remove');
-  await waitFor(() => expect(screen.queryAllByText('THB → KRW')).toHaveLength(0));
+  await waitFor(() => expect(screen.queryAllByText('THB → KRW').length).toBe(0));
   await app.restart();
   await screen.findByText('₩1,460.00');
   expect(screen.queryAllByText(/฿36\.50|₩40\.00/)).toHaveLength(0);

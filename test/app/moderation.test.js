@@ -119,6 +119,7 @@ test('an ad made in the editor appears on Home with its label', async () => {
   await enterText('Headline in English', 'Fresh gimbap');
   await enterText('Link', 'https://example.com/gimbap');
   await pressControl('Save');
+  await pressControl('Home', 'tab');
   expect(await screen.findByRole('link', { name: /Fresh gimbap/ })).toHaveTextContent(/Ad$/);
 });
 

@@ -70,6 +70,7 @@ test('Home drops its passport verdict when the arrival date changes while locked
   await pickDateTime('2033-05-01');
   await submitForm('Save trip');
   await pressControl('Back');
+  await pressControl('Home', 'tab');
   expect(await screen.findByText('Unlock to check passports')).toBeVisible();
 });
 

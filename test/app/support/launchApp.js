@@ -16,12 +16,16 @@ async function renderApp({ adapters, simulator }) {
   });
 }
 
-const findTab = (link) => TAB_ROUTES.find(({ path }) => `/${path}` === link?.split('?')[0]);
+/** Returns the URL of the tab that `link` opens, or else of Me, which renders faster than Home. */
+function getLaunchUrl(link) {
+  const tab = TAB_ROUTES.find(({ path }) => `/${path}` === link.split('?')[0]);
+  return `majung://${tab?.path ?? 'me'}`;
+}
 
 /**
  * Renders the whole app against `server`: as a guest, as `user`, or with `isFreshInstall` before
- * onboarding. It shows Home, or the screen at `link`. Returns the phone of `createTestPhone` with
- * `openLink`, `setConditions` and `restart`.
+ * onboarding. It shows Home, or the screen at `link` above the Me tab. Returns the phone of
+ * `createTestPhone` with `openLink`, `setConditions` and `restart`.
  */
 export async function launchApp(server, { user, settings, conditions, link, isFreshInstall } = {}) {
   const phone = createTestPhone(server.url, conditions);
@@ -33,9 +37,7 @@ export async function launchApp(server, { user, settings, conditions, link, isFr
 
   const openLink = (path) =>
     act(async () => phone.simulator.getState().tapNotification({ link: path }));
-  // A launch on another tab does not render Home.
-  const tab = findTab(link);
-  if (tab) Linking.getInitialURL.mockResolvedValueOnce(`majung://${tab.path}`);
+  if (link) Linking.getInitialURL.mockResolvedValueOnce(getLaunchUrl(link));
   await renderApp(phone);
   if (link) await openLink(link);
 
