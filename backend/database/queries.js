@@ -5,8 +5,11 @@ const statementBySql = new Map();
 /** Numbers the bindings of `sql` once. knex would repeat that on each call. */
 function getStatement(sql) {
   if (!statementBySql.has(sql)) {
-    const bindingNames = [];
-    const text = sql.replace(BINDING_PATTERN, (_match, name) => `$${bindingNames.push(name)}`);
+    const bindingNames = [...new Set(sql.match(BINDING_PATTERN))].map((match) => match.slice(1));
+    const text = sql.replace(
+      BINDING_PATTERN,
+      (_match, name) => `$${bindingNames.indexOf(name) + 1}`,
+    );
     statementBySql.set(sql, { name: `statement_${statementBySql.size}`, text, bindingNames });
   }
   return statementBySql.get(sql);
@@ -38,11 +41,11 @@ export function buildOpaqueBindingSql(name, type) {
 }
 
 /**
- * Maps each of the constant `values` to the condition `column = 'value'`. A reused plan can choose a
- * partial index only for such a literal, and a lookup keeps other input out of the SQL.
+ * Maps each of the constant `values` to its SQL literal. A reused plan can choose a partial index
+ * only for a literal, and a lookup keeps other input out of the SQL.
  */
-export function buildConditionsByValue(column, values) {
-  return Object.fromEntries(values.map((value) => [value, `${column} = '${value}'`]));
+export function buildLiteralsByValue(values) {
+  return Object.fromEntries(values.map((value) => [value, `'${value}'`]));
 }
 
 /**

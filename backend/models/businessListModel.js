@@ -1,3 +1,5 @@
+import mapValues from 'lodash-es/mapValues.js';
+import memoize from 'lodash-es/memoize.js';
 import { BUSINESS_CARD_COLUMNS_SQL, IS_LISTED_SQL } from './businessModel.js';
 import {
   buildChordSql,
@@ -100,22 +102,38 @@ function buildSearchablePageSql(list, filters) {
   );
 }
 
-function queryCardPage(database, keyset, sortKeysSql, options) {
-  return queryPage(
-    database,
-    keyset,
-    `SELECT * FROM (${sortKeysSql}) AS sort_keys JOIN LATERAL (
-       SELECT ${BUSINESS_CARD_COLUMNS_SQL} FROM businesses WHERE ctid = row_address OFFSET 0
-     ) AS card USING (id)`,
-    { ...options, ...(options.query && getSearchBindings(options.query)) },
-  );
+function buildCardsSql(sortKeysSql) {
+  return `SELECT * FROM (${sortKeysSql}) AS sort_keys JOIN LATERAL (
+      SELECT ${BUSINESS_CARD_COLUMNS_SQL} FROM businesses WHERE ctid = row_address OFFSET 0
+    ) AS card USING (id)`;
+}
+
+function buildNearbySql(filters) {
+  const tiersSql = `(${buildMatchPageSql(PROMOTED_TIER, filters)})
+    UNION ALL (${buildSearchablePageSql(UNPROMOTED_TIER, filters)})`;
+  return buildCardsSql(buildPageSql(NEARBY_KEYSET, tiersSql));
+}
+
+function buildPopularSql(filters) {
+  return buildCardsSql(buildSearchablePageSql(definePopularList(filters), filters));
+}
+
+const getNearbySql = memoize(buildNearbySql, JSON.stringify);
+const getPopularSql = memoize(buildPopularSql, JSON.stringify);
+
+/** The SQL text depends only on which filters are set. Their values are bindings. */
+function queryCardPage(database, keyset, getSql, options) {
+  const { category, service, query, openNow, countryCode } = options;
+  const filters = mapValues({ category, service, query, openNow, countryCode }, Boolean);
+  return queryPage(database, keyset, getSql(filters), {
+    ...options,
+    ...(query && getSearchBindings(query)),
+  });
 }
 
 /** Lists the stores promoted within 5 km, then all others, each tier nearest first. */
 export function listNearbyBusinesses(database, options) {
-  const tiersSql = `(${buildMatchPageSql(PROMOTED_TIER, options)})
-    UNION ALL (${buildSearchablePageSql(UNPROMOTED_TIER, options)})`;
-  return queryCardPage(database, NEARBY_KEYSET, buildPageSql(NEARBY_KEYSET, tiersSql), {
+  return queryCardPage(database, NEARBY_KEYSET, getNearbySql, {
     ...options,
     ...getDistanceBindings({ ...options, radiusKm: PROMOTION_RADIUS_KM }),
     firstPageKey: [options.now, -1],
@@ -124,6 +142,5 @@ export function listNearbyBusinesses(database, options) {
 
 /** Lists the most popular stores of `countryCode`, or of all countries without one. */
 export function listPopularBusinesses(database, options) {
-  const sortKeysSql = buildSearchablePageSql(definePopularList(options), options);
-  return queryCardPage(database, POPULAR_KEYSET, sortKeysSql, options);
+  return queryCardPage(database, POPULAR_KEYSET, getPopularSql, options);
 }

@@ -3,7 +3,7 @@ import { LISTING_TYPES } from '@majung/common/content/listingSections.js';
 import { isRangeField, listFilterFields } from '@majung/common/rules/listings.js';
 import mapValues from 'lodash-es/mapValues.js';
 import memoize from 'lodash-es/memoize.js';
-import { buildConditionsByValue, buildOpaqueBindingSql } from '../database/queries.js';
+import { buildLiteralsByValue, buildOpaqueBindingSql } from '../database/queries.js';
 import { listGramPrefixes } from './fragments/listingGrams.js';
 import {
   buildPageSql,
@@ -14,7 +14,7 @@ import {
 } from './fragments/pagination.js';
 import { buildTextMatchSql, getSearchBindings } from './fragments/textSearch.js';
 import { buildVisibleRowsSql } from './fragments/visibleRows.js';
-import { LISTING_COLUMNS_SQL, VISIBLE_LISTINGS_SQL } from './listingModel.js';
+import { buildListingColumnsSql, VISIBLE_LISTINGS_SQL } from './listingModel.js';
 
 const SAMPLED_ROW_COUNT = 800;
 const MIN_COMMON_MATCH_COUNT = 3;
@@ -38,7 +38,7 @@ const SORTS = {
   highestPrice: defineSort('coalesce(local_price, -1)', 'float8', 'DESC'),
 };
 
-const CONDITION_BY_TYPE = buildConditionsByValue('type', LISTING_TYPES);
+const LITERAL_BY_TYPE = buildLiteralsByValue(LISTING_TYPES);
 
 const FILTERS = [
   ['status', 'text', 'status ='],
@@ -65,7 +65,7 @@ function buildCandidatesSql({ sort }, sourceSql) {
 function buildScopeSql({ type, countryCode, cityId, authorId }) {
   const hasScopedIndex = authorId || (type && countryCode);
   return joinConditions([
-    CONDITION_BY_TYPE[type],
+    type && `type = ${LITERAL_BY_TYPE[type]}`,
     countryCode && `country_code = ${buildOpaqueBindingSql('countryCode', 'text')}`,
     cityId && `city_id = ${buildOpaqueBindingSql('cityId', 'text')}`,
     authorId && 'author_id = :authorId',
@@ -128,7 +128,8 @@ function buildSortKeysSql(options) {
 }
 
 function buildListSql(options) {
-  return `SELECT ${LISTING_COLUMNS_SQL}, sort_value FROM (${buildSortKeysSql(options)}) AS page,
+  const columnsSql = buildListingColumnsSql(LITERAL_BY_TYPE[options.type]);
+  return `SELECT ${columnsSql}, sort_value FROM (${buildSortKeysSql(options)}) AS page,
     LATERAL (SELECT *, page.author FROM listings WHERE ctid = row_address OFFSET 0) AS listings`;
 }
 
@@ -190,7 +191,7 @@ export function listFavoriteListings(database, options) {
   return queryPage(
     database,
     createTimeKeyset('sort_value'),
-    `SELECT ${LISTING_COLUMNS_SQL}, favorite.created_at AS sort_value
+    `SELECT ${buildListingColumnsSql()}, favorite.created_at AS sort_value
      FROM listing_favorites AS favorite JOIN ${VISIBLE_LISTINGS_SQL} ON listings.id = favorite.listing_id
      WHERE favorite.user_id = :viewerId`,
     options,

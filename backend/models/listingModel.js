@@ -10,8 +10,11 @@ const MAX_LOCAL_PRICE_DRIFT = 0.01;
 const VISIBLE_AUTHOR_JOIN_SQL = buildVisibleAuthorJoinSql('listings');
 export const VISIBLE_LISTINGS_SQL = `(${buildVisibleRowsSql('listings')}) AS listings`;
 
-/** The input of `serializeListing`, from a relation `listings` made by `buildVisibleRowsSql`. */
-export const LISTING_COLUMNS_SQL = `
+/**
+ * Selects the input of `serializeListing` from a relation `listings` made by `buildVisibleRowsSql`.
+ * With a literal as `typeSql`, the planner drops the other sections' subqueries.
+ */
+export const buildListingColumnsSql = (typeSql = 'listings.type') => `
   listings.id, listings.author_id, listings.type, listings.status, listings.title, listings.body,
   listings.country_code, listings.city_id, listings.neighborhood, listings.price, listings.currency,
   listings.starts_at, listings.details, listings.moderation_state, listings.created_at,
@@ -25,9 +28,9 @@ export const LISTING_COLUMNS_SQL = `
     WHERE subject_type = 'listing' AND subject_id = listings.id
       AND NOT is_group AND last_sequence_number > 0
   ) AS chat_count,
-  CASE listings.type WHEN 'travelInfo' THEN ${buildCommentCountSql('listings.id')} ELSE 0 END
+  CASE ${typeSql} WHEN 'travelInfo' THEN ${buildCommentCountSql('listings.id')} ELSE 0 END
     AS comment_count,
-  CASE listings.type WHEN 'meetup' THEN ${ATTENDANCE_JSON_SQL} END AS attendance`;
+  CASE ${typeSql} WHEN 'meetup' THEN ${ATTENDANCE_JSON_SQL} END AS attendance`;
 
 export function buildListingSubjectSql(idSql) {
   return `SELECT json_build_object(
@@ -45,7 +48,7 @@ export function insertListing(database, values) {
 export function findVisibleListing(database, { id, viewerId }) {
   return queryRow(
     database,
-    `SELECT ${LISTING_COLUMNS_SQL} FROM ${VISIBLE_LISTINGS_SQL} WHERE listings.id = :id`,
+    `SELECT ${buildListingColumnsSql()} FROM ${VISIBLE_LISTINGS_SQL} WHERE listings.id = :id`,
     { id, viewerId },
   );
 }

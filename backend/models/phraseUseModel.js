@@ -1,5 +1,5 @@
 import { PHRASE_LANGUAGES } from '@majung/common/rules/language/languages.js';
-import { buildConditionsByValue, queryRows } from '../database/queries.js';
+import { buildLiteralsByValue, queryRows } from '../database/queries.js';
 import { buildChordSql, buildNearestSql, getDistanceBindings } from './fragments/distance.js';
 import { queryPage } from './fragments/pagination.js';
 
@@ -37,13 +37,13 @@ const RECORD_USE_SQL = `
   )
   SELECT set_config('synchronous_commit', 'off', true)`;
 
-const CONDITION_BY_LANGUAGE = buildConditionsByValue('target_lang', PHRASE_LANGUAGES);
+const LITERAL_BY_LANGUAGE = buildLiteralsByValue(PHRASE_LANGUAGES);
 
 /** The radius applies afterwards. Inside, it makes the planner read and sort a whole city. */
 function buildNearbyCountsSql(targetLang) {
   const nearestSql = buildNearestSql({
     sourceSql: `SELECT phrase_id, translation_id, use_count, ${buildChordSql('point')} AS chord
-      FROM phrase_areas WHERE is_listed AND ${CONDITION_BY_LANGUAGE[targetLang]}`,
+      FROM phrase_areas WHERE is_listed AND target_lang = ${LITERAL_BY_LANGUAGE[targetLang]}`,
     limitSql: NEAREST_ROW_COUNT,
   });
   return `SELECT phrase_id, translation_id, sum(use_count) AS use_count, min(chord) AS chord

@@ -2,7 +2,8 @@
 // docs/performance.md explains the query for an area.
 import { getBoundingBox } from '@majung/common/rules/geo.js';
 import { POST_CATEGORIES } from '@majung/common/schemas/postSchemas.js';
-import { buildConditionsByValue } from '../database/queries.js';
+import memoize from 'lodash-es/memoize.js';
+import { buildLiteralsByValue } from '../database/queries.js';
 import {
   buildChordSql,
   buildNearestSql,
@@ -26,7 +27,7 @@ const KEYSET_BY_SORT = {
   distance: { direction: 'ASC', columns: { chord: 'float8', id: 'uuid' } },
 };
 
-const CONDITION_BY_CATEGORY = buildConditionsByValue('posts.category', POST_CATEGORIES);
+const LITERAL_BY_CATEGORY = buildLiteralsByValue(POST_CATEGORIES);
 
 /** The indexed grids, in degrees. Up to latitude 41, their cells fit radii of 1, 5 and 25 km. */
 const GRID_CELL_SIZES = [0.024, 0.12, 0.6];
@@ -35,7 +36,7 @@ const MAX_SCANNED_ROWS_PER_RESULT = 100;
 const SCAN_LIMIT_SQL = `${ROW_LIMIT_SQL} * ${MAX_SCANNED_ROWS_PER_RESULT}`;
 
 /** The radius is applied to the nearest rows afterwards. Inside, it makes the planner sort the area. */
-function buildNearestFeedSql({ keyset, categorySql, radiusKm }) {
+function buildNearestFeedSql({ keyset, categorySql, hasRadius }) {
   const postsSql = buildVisibleRowsSql(
     `(SELECT *, ${buildChordSql('point')} AS chord FROM posts
       WHERE ${categorySql} AND ${IS_LOCATION_REVEALED_SQL})`,
@@ -46,7 +47,7 @@ function buildNearestFeedSql({ keyset, categorySql, radiusKm }) {
     limitSql: ROW_LIMIT_SQL,
   });
   return `SELECT ${POST_COLUMNS_SQL}, chord FROM (${nearestSql}) AS posts
-    WHERE ${radiusKm === undefined ? 'true' : 'chord <= :radiusChord'}`;
+    WHERE ${hasRadius ? 'chord <= :radiusChord' : 'true'}`;
 }
 
 /** Returns the smallest size of which two by two cells cover the box, if there is one. */
@@ -88,23 +89,26 @@ function buildAreaPageSql(options) {
   );
 }
 
-function buildFeedSql({ sort, category, radiusKm }, cellSize) {
-  const categorySql = category ? CONDITION_BY_CATEGORY[category] : 'true';
-  const options = { keyset: KEYSET_BY_SORT[sort], categorySql, radiusKm, cellSize };
+function buildFeedSql({ sort, category, hasRadius, cellSize }) {
+  const categorySql = category ? `posts.category = ${LITERAL_BY_CATEGORY[category]}` : 'true';
+  const options = { keyset: KEYSET_BY_SORT[sort], categorySql, hasRadius, cellSize };
   if (sort === 'distance') return buildNearestFeedSql(options);
 
-  const postsSql =
-    radiusKm === undefined
-      ? buildVisibleRowsSql(`(SELECT * FROM posts WHERE ${categorySql})`)
-      : buildAreaPageSql(options);
+  const postsSql = hasRadius
+    ? buildAreaPageSql(options)
+    : buildVisibleRowsSql(`(SELECT * FROM posts WHERE ${categorySql})`);
   return `SELECT ${POST_COLUMNS_SQL} FROM (${postsSql}) AS posts`;
 }
 
+const getFeedSql = memoize(buildFeedSql, JSON.stringify);
+
 /** `options` is a parsed `feedQuerySchema` with `viewerId` and `now`. */
 export function listFeedPosts(database, options) {
-  const box = options.radiusKm && getBoundingBox(options);
-  const feedSql = buildFeedSql(options, box && findCellSize(box));
-  return queryPage(database, KEYSET_BY_SORT[options.sort], feedSql, {
+  const { sort, category, radiusKm } = options;
+  const hasRadius = radiusKm !== undefined;
+  const box = hasRadius ? getBoundingBox(options) : null;
+  const feedSql = getFeedSql({ sort, category, hasRadius, cellSize: box && findCellSize(box) });
+  return queryPage(database, KEYSET_BY_SORT[sort], feedSql, {
     ...options,
     ...box,
     ...getDistanceBindings(options),

@@ -3,6 +3,7 @@
 import { ApiError } from '@majung/common/ApiError.js';
 import { idSchema } from '@majung/common/schemas/primitives.js';
 import camelCase from 'lodash-es/camelCase.js';
+import memoize from 'lodash-es/memoize.js';
 import { z } from 'zod';
 import { buildOpaqueBindingSql, queryRows } from '../../database/queries.js';
 
@@ -95,9 +96,15 @@ function getPageBindings(keyset, { cursor, limit, firstPageKey }) {
   return bindings;
 }
 
+// Returning the same string saves hashing it again when its prepared statement is looked up.
+const getPageSqlBuilder = memoize(
+  (keyset) => memoize((sourceSql) => buildPageSql(keyset, sourceSql)),
+  JSON.stringify,
+);
+
 async function queryPageRows(database, keyset, source, bindings) {
   if (typeof source === 'string')
-    return queryRows(database, buildPageSql(keyset, source), bindings);
+    return queryRows(database, getPageSqlBuilder(keyset)(source), bindings);
   const { rows } = await database.raw(buildPageSql(keyset, ':source'), { ...bindings, source });
   return rows;
 }

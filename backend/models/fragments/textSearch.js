@@ -18,8 +18,11 @@ function listIndexedGrams(text) {
   return [...text, ...listGrams(text, 2), ...trigrams];
 }
 
+/** Each gram costs an index look-up, so this returns only as many as cover the word. */
 function listQueryGrams(word) {
-  return listGrams(word, Math.min([...word].length, hasHangul(word) ? 2 : 3));
+  const gramLength = Math.min([...word].length, hasHangul(word) ? 2 : 3);
+  const grams = listGrams(word, gramLength);
+  return grams.filter((_gram, index) => index % gramLength === 0 || index === grams.length - 1);
 }
 
 /** Returns the `searchText` and `searchGrams` column values for a row's searchable `texts`. */
