@@ -5,6 +5,8 @@ const KEEP_ALIVE_DELAY_MS = 10_000;
 const SESSION_SETTINGS = [
   // JIT compilation costs more than it saves on short indexed queries.
   'jit=off',
+  // The default assumes a spinning disk, and prefers sorting all matches to an ordered index scan.
+  'random_page_cost=1.1',
   'timezone=UTC',
   // PostgreSQL releases the locks of an unreachable instance after 25 seconds, not after two hours.
   'tcp_keepalives_idle=10',

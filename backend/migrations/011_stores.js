@@ -1,5 +1,8 @@
 export async function up(knex) {
   await knex.raw(`
+    -- Lets the nearest-first indexes filter by category.
+    CREATE EXTENSION IF NOT EXISTS btree_gist;
+
     -- Every order updates its business. Free space keeps that update from writing index entries.
     CREATE TABLE businesses (
       id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -19,7 +22,8 @@ export async function up(knex) {
       phone text,
       currency text NOT NULL,
       offers jsonb NOT NULL,
-      hours jsonb,
+      -- No query looks inside, and json is cheaper to return than jsonb.
+      hours json,
       -- The hours as minutes since Sunday's midnight.
       open_minutes int4multirange NOT NULL DEFAULT '{[0,10080)}',
       delivery_fee numeric NOT NULL DEFAULT 0 CHECK (delivery_fee >= 0),
@@ -43,8 +47,8 @@ export async function up(knex) {
     -- A list reads hours and search_text from the row, and search_grams only from the index.
     ALTER TABLE businesses ALTER hours SET STORAGE MAIN,
       ALTER search_text SET STORAGE MAIN, ALTER search_grams SET STORAGE EXTERNAL;
-    CREATE INDEX ON businesses USING gist (point(lng, lat), point) WHERE status = 'approved';
-    CREATE INDEX ON businesses USING gist (point(lng, lat), point)
+    CREATE INDEX ON businesses USING gist (point(lng, lat), point, category) WHERE status = 'approved';
+    CREATE INDEX ON businesses USING gist (point(lng, lat), point, category)
       WHERE status = 'approved' AND promotion_periods <> '{}';
     CREATE INDEX ON businesses (country_code, popularity, id) WHERE status = 'approved';
     CREATE INDEX ON businesses (status, created_at, id);
@@ -74,6 +78,7 @@ export async function up(knex) {
       created_at timestamptz(3) NOT NULL,
       UNIQUE (business_id, client_id)
     );
+    CREATE INDEX ON promotions (business_id, created_at);
 
     -- An order is a receipt for both sides, so it outlives either and copies what it needs of the store.
     CREATE TABLE orders (

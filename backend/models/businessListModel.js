@@ -1,5 +1,6 @@
 import mapValues from 'lodash-es/mapValues.js';
 import memoize from 'lodash-es/memoize.js';
+import { buildOpaqueBindingSql } from '../database/queries.js';
 import { BUSINESS_CARD_COLUMNS_SQL, IS_LISTED_SQL } from './businessModel.js';
 import {
   buildChordSql,
@@ -41,7 +42,7 @@ const GRAM_MATCHES_SQL = `(${SELECT_BUSINESSES_SQL} WHERE ${buildGramMatchSql('b
 
 const LOCAL_TIME_SQL = '(CAST(:now AS timestamptz) AT TIME ZONE time_zone)';
 const SQL_BY_FILTER = {
-  category: 'category = :category',
+  category: `category = ${buildOpaqueBindingSql('category', 'text')}`,
   service: 'CAST(offers -> CAST(:service AS text) AS boolean)',
   query: buildTextMatchSql('businesses'),
   openNow: `open_minutes @> CAST(date_part('dow', ${LOCAL_TIME_SQL}) * 1440
@@ -109,8 +110,11 @@ function buildCardsSql(sortKeysSql) {
 }
 
 function buildNearbySql(filters) {
-  const tiersSql = `(${buildMatchPageSql(PROMOTED_TIER, filters)})
-    UNION ALL (${buildSearchablePageSql(UNPROMOTED_TIER, filters)})`;
+  const tiersSql = `WITH promoted AS (${buildMatchPageSql(PROMOTED_TIER, filters)})
+    SELECT * FROM promoted
+    UNION ALL
+    SELECT * FROM (${buildSearchablePageSql(UNPROMOTED_TIER, filters)}) AS unpromoted
+    WHERE (SELECT count(*) < :rowLimit FROM promoted)`;
   return buildCardsSql(buildPageSql(NEARBY_KEYSET, tiersSql));
 }
 
