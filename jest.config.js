@@ -38,7 +38,7 @@ export default {
   ],
   // The first test of a cold run also waits for Babel.
   testTimeout: 120_000,
-  // A whole-app test often waits for the server, so more workers than cores help.
-  maxWorkers: Math.min(availableParallelism() + 1, 4),
+  // Jest's default leaves one core idle.
+  maxWorkers: Math.min(availableParallelism(), 4),
   workerIdleMemoryLimit: '1500MB',
 };

@@ -11,7 +11,7 @@ import { captureScenario, SIZES } from './captureScenario.js';
 import { listCoverageGaps } from './routeCoverage.js';
 import { loadScenarioGroups } from './scenarioGroups.js';
 
-const CONCURRENCY = Math.min(availableParallelism(), 4);
+const CONCURRENCY = Math.min(availableParallelism() + 1, 5);
 
 const { values: options, positionals: groupNames } = parseArgs({
   allowPositionals: true,

@@ -1,4 +1,7 @@
-import { spawnSync } from 'node:child_process';
+import { basename } from 'node:path';
+import { run as runTests } from 'node:test';
+import { spec as specReporter } from 'node:test/reporters';
+import sortBy from 'lodash-es/sortBy.js';
 import { globSync } from 'tinyglobby';
 
 /**
@@ -12,10 +15,9 @@ export function runTestFiles(defaultPatterns, { concurrency }) {
   }).filter((file) => file.endsWith('.test.js'));
   if (files.length === 0) throw new Error(`No test file matches ${commandLinePatterns.join(' ')}`);
 
-  const { status } = spawnSync(
-    process.execPath,
-    ['--test', '--test-reporter=spec', `--test-concurrency=${concurrency}`, ...files],
-    { stdio: 'inherit' },
-  );
-  process.exitCode = status ?? 1;
+  // The fault tests mostly wait. Sorted by name, they run beside tests that use the CPU.
+  runTests({ files: sortBy(files, (file) => basename(file)), concurrency })
+    .on('test:fail', () => (process.exitCode = 1))
+    .compose(specReporter)
+    .pipe(process.stdout);
 }
