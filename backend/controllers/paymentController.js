@@ -1,15 +1,13 @@
 import { ApiError } from '@majung/common/ApiError.js';
 import { canConfirmPayment, isPaymentQrAvailable } from '@majung/common/rules/stores/payments.js';
-import QRCode from 'qrcode';
 import { findBusinessSettings } from '../models/businessModel.js';
 import { findOrder, lockOrder } from '../models/orderModel.js';
 import { buildBankQrPayload } from '../services/stores/bankQr.js';
 import { notifyCustomerOfOrder } from '../services/stores/orderService.js';
 import * as paymentService from '../services/stores/paymentService.js';
+import { renderQrPng } from '../services/stores/qrImage.js';
 import { requireParty } from '../services/stores/storeRequestService.js';
 import { getOrder } from './orderController.js';
-
-const QR_PIXELS_PER_MODULE = 14;
 
 async function lockOrderAs(transaction, id, viewer, party) {
   return requireParty(await lockOrder(transaction, id), viewer, {
@@ -62,6 +60,6 @@ export async function getPaymentQr({ viewer, params: { id } }, { database }) {
     );
 
   const payload = buildBankQrPayload(bankQr, order);
-  const png = await QRCode.toBuffer(payload, { scale: QR_PIXELS_PER_MODULE });
+  const png = await renderQrPng(payload);
   return { scheme: bankQr.scheme, payload, pngBase64: png.toString('base64') };
 }
