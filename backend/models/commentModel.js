@@ -1,5 +1,5 @@
-import { MAX_COMMENT_COUNT } from '@majung/common/schemas/commentSchemas.js';
 import { insertOnce, queryRow } from '../database/queries.js';
+import { buildCappedCountSql } from './fragments/cappedCount.js';
 import { NEWEST_FIRST, queryPage } from './fragments/pagination.js';
 import { buildVisibilitySql } from './fragments/visibility.js';
 import { buildUserSummarySql } from './userModel.js';
@@ -10,11 +10,11 @@ const VISIBLE_COMMENTS_SQL = `comments JOIN users AS commenter ON commenter.id =
 const COMMENT_COLUMNS_SQL = `comments.id, client_id, target_type, target_id, text, moderation_state,
   comments.created_at, ${buildUserSummarySql('commenter')} AS author`;
 
-/** Counts the comments on `targetIdSql` that `:viewerId` may see, up to MAX_COMMENT_COUNT. */
+/** Counts the comments on `targetIdSql` that `:viewerId` may see. */
 export function buildCommentCountSql(targetIdSql) {
-  return `(SELECT count(*) FROM (
-    SELECT FROM ${VISIBLE_COMMENTS_SQL} WHERE target_id = ${targetIdSql} LIMIT ${MAX_COMMENT_COUNT}
-  ) AS counted_comments)`;
+  return buildCappedCountSql(
+    `SELECT FROM ${VISIBLE_COMMENTS_SQL} WHERE target_id = ${targetIdSql}`,
+  );
 }
 
 export function insertComment(database, values) {

@@ -1,4 +1,5 @@
 import { queryRow, queryRows } from '../database/queries.js';
+import { buildCappedCountSql } from './fragments/cappedCount.js';
 import { queryPage } from './fragments/pagination.js';
 import { buildVisibilitySql } from './fragments/visibility.js';
 import { buildMediaListSql } from './mediaModel.js';
@@ -49,12 +50,10 @@ export function listNotifications(database, options) {
   return queryPage(database, INBOX_KEYSET, SELECT_NOTIFICATIONS_SQL, options);
 }
 
-/** Counts the unread entries of `:viewerId`, up to `:maxUnreadCount`. */
-export const UNREAD_NOTIFICATION_COUNT_SQL = `(
-  SELECT count(*) FROM (
-    SELECT ${VISIBLE_NOTIFICATIONS_SQL} AND NOT is_read LIMIT :maxUnreadCount
-  ) AS unread
-)`;
+/** Counts the unread entries of `:viewerId`. */
+export const UNREAD_NOTIFICATION_COUNT_SQL = buildCappedCountSql(
+  `SELECT ${VISIBLE_NOTIFICATIONS_SQL} AND NOT is_read`,
+);
 
 export async function markNotificationsRead(database, { userId, sequenceNumber }) {
   await queryRows(

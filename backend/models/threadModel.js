@@ -1,4 +1,5 @@
 import { queryRow } from '../database/queries.js';
+import { buildCappedCountSql } from './fragments/cappedCount.js';
 import {
   CAN_SEND_SQL,
   IS_MESSAGE_VISIBLE_SQL,
@@ -10,9 +11,6 @@ import {
 import { createTimeKeyset, queryPage } from './fragments/pagination.js';
 import { UNREAD_NOTIFICATION_COUNT_SQL } from './notificationModel.js';
 import { buildUserSummarySql } from './userModel.js';
-
-// A badge shows "99+" from here on.
-const MAX_UNREAD_COUNT = 100;
 
 const IS_COUNTERPART_BLOCKED_SQL = `EXISTS (
   SELECT FROM blocks WHERE blocker_id = :viewerId AND blocked_id = counterpart.user_id
@@ -40,8 +38,7 @@ function buildSelectThreadsSql(contentTypes) {
         SELECT user_id FROM thread_members JOIN users ON users.id = user_id
         WHERE thread_id = thread.id AND deletion_requested_at IS NULL
       )) AS member_ids,
-      (SELECT count(*) FROM (${SELECT_UNREAD_MESSAGES_SQL} LIMIT ${MAX_UNREAD_COUNT}) AS unread)
-        AS unread_count,
+      ${buildCappedCountSql(SELECT_UNREAD_MESSAGES_SQL)} AS unread_count,
       (
         SELECT ${MESSAGE_JSON_SQL} FROM ${MESSAGES_SQL}
         WHERE message.thread_id = thread.id AND ${IS_MESSAGE_VISIBLE_SQL}
@@ -88,7 +85,7 @@ export function countUnreadItems(database, viewerId) {
     `SELECT count(*) AS thread_count, ${UNREAD_NOTIFICATION_COUNT_SQL} AS notification_count
      FROM thread_members AS member, LATERAL (${SELECT_UNREAD_MESSAGES_SQL} LIMIT 1) AS unread
      WHERE member.user_id = :viewerId`,
-    { viewerId, maxUnreadCount: MAX_UNREAD_COUNT },
+    { viewerId },
   );
 }
 

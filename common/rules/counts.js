@@ -1,5 +1,7 @@
 import { groupDigits } from './money.js';
 
+/** Counts of comments, unread items and admins' queues stop here, which bounds their cost. */
+export const COUNT_CAP = 100;
 const MIN_ABBREVIATED_COUNT = 10_000;
 const UNITS_BY_LANGUAGE = {
   en: [
@@ -14,4 +16,8 @@ export function formatCount(count, language) {
   if (count < MIN_ABBREVIATED_COUNT) return groupDigits(count);
   const unit = UNITS_BY_LANGUAGE[language].find(({ size }) => count >= size);
   return `${Math.floor((count * 10) / unit.size) / 10}${unit.suffix}`;
+}
+
+export function formatCappedCount(count) {
+  return count < COUNT_CAP ? String(count) : `${COUNT_CAP - 1}+`;
 }

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { formatCount } from './counts.js';
+import { formatCappedCount, formatCount } from './counts.js';
 
 for (const [count, language, expected] of [
   [9999, 'en', '9,999'],
@@ -14,3 +14,11 @@ for (const [count, language, expected] of [
     assert.equal(formatCount(count, language), expected);
   });
 }
+
+test('a count below the cap is shown exactly', () => {
+  assert.equal(formatCappedCount(99), '99');
+});
+
+test('a count at the cap is shown as a lower bound', () => {
+  assert.equal(formatCappedCount(100), '99+');
+});

@@ -2,8 +2,6 @@ import { z } from 'zod';
 import { createTextSchema, idSchema, pageQuerySchema } from './primitives.js';
 
 const MAX_COMMENT_LENGTH = 1000;
-/** A `commentCount` stops here, so that counting has a bounded cost. */
-export const MAX_COMMENT_COUNT = 100;
 
 const targetShape = { targetType: createTextSchema({ max: 30 }), targetId: idSchema };
 

@@ -172,6 +172,12 @@ test('the summary counts reports once for each target', async () => {
   assert.equal(await fetchCount(), initialCount + 1);
 });
 
+test('a count of the summary stops at 100', async () => {
+  const feedback = { category: 'idea', text: 'Add a dark theme', createdAt: new Date() };
+  await server.database('feedback').insert(Array(101).fill(feedback));
+  assert.equal((await admin.get('/admin/summary')).body.newFeedbackCount, 100);
+});
+
 test('a failed job is listed with its error', async () => {
   const jobId = await createFailedJob(server, admin.id);
   const { body } = await admin.get('/admin/failed-jobs');

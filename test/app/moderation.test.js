@@ -106,6 +106,14 @@ test('an admin dismisses the reports about a hidden post', async () => {
   await waitFor(() => server.guest.get(`/posts/${post.id}`).expect(200));
 });
 
+test('the overview shows a long queue as a lower bound', async () => {
+  const feedback = { category: 'idea', text: 'Add a dark theme', createdAt: '2020-01-01' };
+  await server.database('feedback').insert(Array(101).fill(feedback));
+  await launchApp(server, { user: admin, link: '/admin' });
+  expect(await screen.findByLabelText('New feedback, 99+')).toBeVisible();
+  expect(screen.getByText('100 or more items are waiting for you')).toBeVisible();
+});
+
 test('an added word appears in the word list', async () => {
   await launchApp(server, { user: admin, link: '/admin/words' });
   await enterText('Word or phrase', '대포통장');

@@ -1,3 +1,4 @@
+import { formatCappedCount } from '@majung/common/rules/counts.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import AppText from '../ui/AppText.js';
 import Icon from '../ui/Icon.js';
@@ -19,10 +20,15 @@ export default function ListingCounts({ listing }) {
   return (
     <Row>
       {counts.map(({ name, icon, total }) => (
-        <Row key={name} gap="xxs" accessible aria-label={t(`listings.counts.${name}`, { total })}>
+        <Row
+          key={name}
+          gap="xxs"
+          accessible
+          aria-label={t(`listings.counts.${name}`, { total: formatCappedCount(total) })}
+        >
           <Icon name={icon} size={15} color={icon === 'heart' ? 'like' : 'textSecondary'} />
           <AppText variant="caption" color="textSecondary">
-            {total}
+            {formatCappedCount(total)}
           </AppText>
         </Row>
       ))}

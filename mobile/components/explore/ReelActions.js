@@ -1,5 +1,4 @@
-import { formatCount } from '@majung/common/rules/counts.js';
-import { MAX_COMMENT_COUNT } from '@majung/common/schemas/commentSchemas.js';
+import { formatCappedCount, formatCount } from '@majung/common/rules/counts.js';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -85,7 +84,7 @@ export default function ReelActions({ post, like, save, onCommentsPress, onMenuP
       <ActionButton
         icon="chatbubble-outline"
         label={t('comments.title')}
-        text={commentCount < MAX_COMMENT_COUNT ? String(commentCount) : `${MAX_COMMENT_COUNT - 1}+`}
+        text={formatCappedCount(commentCount)}
         onPress={onCommentsPress}
       />
       <ActionButton

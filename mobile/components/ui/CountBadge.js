@@ -1,15 +1,14 @@
+import { formatCappedCount } from '@majung/common/rules/counts.js';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../theme/index.js';
 import AppText from './AppText.js';
-
-const MAX_SHOWN_COUNT = 99;
 
 export default function CountBadge({ count, style }) {
   if (!count) return null;
   return (
     <View style={[styles.badge, style]}>
       <AppText variant="label" color="onDark" allowFontScaling={false}>
-        {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
+        {formatCappedCount(count)}
       </AppText>
     </View>
   );

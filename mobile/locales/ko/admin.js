@@ -9,6 +9,7 @@ export default {
     home: {
       headline_zero: '검토할 일이 없어요',
       headline_other: '확인할 일이 {{count, number}}건 있어요',
+      cappedHeadline: '확인할 일이 {{minimum}}건 이상 있어요',
       openReportCount: '검토할 신고',
       newFeedbackCount: '새 의견',
       failedJobCount: '실패한 작업',

@@ -1,3 +1,4 @@
+import { COUNT_CAP, formatCappedCount } from '@majung/common/rules/counts.js';
 import AdminHomeSkeleton from '../../components/admin/AdminHomeSkeleton.js';
 import AdminScreen from '../../components/admin/AdminScreen.js';
 import CountTile from '../../components/admin/CountTile.js';
@@ -60,8 +61,12 @@ const ROWS_BY_SECTION = {
   ],
 };
 
-function countPendingItems(summary) {
-  return COUNT_TILES.reduce((total, { countName }) => total + summary[countName], 0);
+function formatHeadline(t, summary) {
+  const counts = COUNT_TILES.map(({ countName }) => summary[countName]);
+  const count = counts.reduce((total, tileCount) => total + tileCount);
+  return count < COUNT_CAP
+    ? t('admin.home.headline', { count })
+    : t('admin.home.cappedHeadline', { minimum: COUNT_CAP });
 }
 
 function AdminOverview({ navigation }) {
@@ -75,7 +80,7 @@ function AdminOverview({ navigation }) {
       {(summary) => (
         <ScreenScrollView onRefresh={handleRefresh}>
           <AppText variant="title" role="heading">
-            {t('admin.home.headline', { count: countPendingItems(summary) })}
+            {formatHeadline(t, summary)}
           </AppText>
           <Row wraps gap="md" align="stretch">
             {COUNT_TILES.map(({ route, countName, ...tileProps }) => (
@@ -99,7 +104,7 @@ function AdminOverview({ navigation }) {
                     key={route}
                     icon={icon}
                     title={t(titleKey)}
-                    value={summary[countName]}
+                    value={summary[countName] && formatCappedCount(summary[countName])}
                     onPress={() => navigation.navigate(route)}
                   />
                 ))}
