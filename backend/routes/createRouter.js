@@ -4,30 +4,20 @@ import groupBy from 'lodash-es/groupBy.js';
 import { authorizeRequest } from '../middleware/authorization.js';
 import { limitRequestRate } from '../middleware/rateLimiting.js';
 import { importDirectory } from '../utils/importDirectory.js';
-
-const JSON_HEADERS = new Map([
-  ['Content-Type', 'application/json; charset=utf-8'],
-  ['Cache-Control', 'no-store'],
-]);
+import { sendJson } from '../utils/sendJson.js';
 
 /**
  * Returns the routes of every `xxxRoutes.js` in this directory. A route has:
  * - `method`, `path` and `access`: `guest`, `user` or `admin`, the least that a caller needs
  * - `controller(input, context)`: returns the response body, or nothing for 204
  * - optional `params`, `query` and `body` schemas, whose parsed values the controller receives
- * - optional `status`, `rateLimit`, `middleware` and `send(response, result)` for a non-JSON body
+ * - optional `status`, `rateLimit`, `middleware` and `send(response, result)` in place of `sendJson`
  */
 export async function listRoutes() {
   const routes = (await importDirectory(new URL('./', import.meta.url), 'Routes.js')).flat();
   const countParameters = ({ path }) => path.split(':').length;
   // A literal path, such as /posts/saved, must be matched before /posts/:id.
   return routes.sort((a, b) => countParameters(a) - countParameters(b));
-}
-
-/** Express's `json()` would also hash the body for an ETag, which no client may use. */
-function sendJson(response, result) {
-  if (result === undefined) response.status(204).end();
-  else response.setHeaders(JSON_HEADERS).end(Buffer.from(JSON.stringify(result)));
 }
 
 function createHandler(route, context) {

@@ -1,5 +1,6 @@
 import { rateQuerySchema } from '@majung/common/schemas/rateSchemas.js';
-import { listRateQuotes } from '../controllers/rateController.js';
+import { getRateQuotesJson } from '../controllers/rateController.js';
+import { sendJsonText } from '../utils/sendJson.js';
 
 export default [
   {
@@ -7,6 +8,7 @@ export default [
     path: '/rates',
     access: 'guest',
     query: rateQuerySchema,
-    controller: listRateQuotes,
+    controller: getRateQuotesJson,
+    send: sendJsonText,
   },
 ];
