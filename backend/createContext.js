@@ -14,7 +14,10 @@ export async function createContext({ config, adapters, logger }) {
   const jobDefinitions = (await importDirectory(JOBS_URL, 'Jobs.js')).flat();
   const contentTypes = await importDirectory(CONTENT_TYPES_URL, 'ContentType.js');
   const socketTracker = createSocketTracker();
-  const database = createDatabase(config.databaseUrl, logger, socketTracker);
+  const database = createDatabase(config.databaseUrl, logger, {
+    socketTracker,
+    publicUrl: config.publicUrl,
+  });
   return {
     config,
     adapters,

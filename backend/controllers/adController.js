@@ -2,12 +2,9 @@ import { requireRecord } from '@majung/common/ApiError.js';
 import * as adModel from '../models/adModel.js';
 import { mapPage } from '../models/fragments/pagination.js';
 import { recordAdminAction } from '../services/auditService.js';
-import { attachMedia, serializeMedia } from '../services/media/mediaService.js';
+import { attachMedia } from '../services/media/mediaService.js';
 
-function serializeAd({ media: [photo], ...ad }, config) {
-  const image = photo ? serializeMedia(photo, config) : null;
-  return { ...ad, image, imageUrl: image?.url ?? null };
-}
+const serializeAd = (ad) => ({ ...ad, imageUrl: ad.image?.url ?? null });
 
 /** Sets the ad's photo and records `action` in the audit log. */
 async function completeAdChange(transaction, context, { adminId, id, mediaIds, action }) {
@@ -20,16 +17,16 @@ async function completeAdChange(transaction, context, { adminId, id, mediaIds, a
   });
 }
 
-export async function listActiveAds({ query }, { database, config }) {
-  return mapPage(await adModel.listActiveAds(database, query), (ad) => serializeAd(ad, config));
+export async function listActiveAds({ query }, { database }) {
+  return mapPage(await adModel.listActiveAds(database, query), serializeAd);
 }
 
-export async function listAllAds({ query }, { database, config }) {
-  return mapPage(await adModel.listAllAds(database, query), (ad) => serializeAd(ad, config));
+export async function listAllAds({ query }, { database }) {
+  return mapPage(await adModel.listAllAds(database, query), serializeAd);
 }
 
-export async function getAd({ params: { id } }, { database, config }) {
-  return serializeAd(requireRecord(await adModel.findAd(database, id), `Ad ${id}`), config);
+export async function getAd({ params: { id } }, { database }) {
+  return serializeAd(requireRecord(await adModel.findAd(database, id), `Ad ${id}`));
 }
 
 export function createAd({ viewer, body: { mediaIds, ...fields } }, context) {
@@ -38,10 +35,7 @@ export function createAd({ viewer, body: { mediaIds, ...fields } }, context) {
     const { id, isNew } = await adModel.insertAd(transaction, { ...fields, createdAt });
     const change = { adminId: viewer.id, id, mediaIds, action: 'adCreated' };
     if (isNew) await completeAdChange(transaction, context, change);
-    return serializeAd(
-      requireRecord(await adModel.findAd(transaction, id), `Ad ${id}`),
-      context.config,
-    );
+    return serializeAd(requireRecord(await adModel.findAd(transaction, id), `Ad ${id}`));
   });
 }
 
@@ -51,7 +45,7 @@ export function replaceAd({ viewer, params: { id }, body }, context) {
     requireRecord(await adModel.updateAd(transaction, id, fields), `Ad ${id}`);
     const change = { adminId: viewer.id, id, mediaIds, action: 'adUpdated' };
     await completeAdChange(transaction, context, change);
-    return serializeAd(await adModel.findAd(transaction, id), context.config);
+    return serializeAd(await adModel.findAd(transaction, id));
   });
 }
 

@@ -1,5 +1,6 @@
 import { ApiError, requireRecord } from '@majung/common/ApiError.js';
 import { COUNTRIES } from '@majung/common/content/countries/index.js';
+import { roundAmount } from '@majung/common/rules/money.js';
 import { createBusinessFormSchema } from '@majung/common/schemas/businessSchemas.js';
 import { parseInput } from '@majung/common/schemas/parseInput.js';
 import lookUpTimeZone from '@photostructure/tz-lookup';
@@ -53,6 +54,12 @@ async function saveBusinessDerivedRecords(transaction, context, { business, fiel
   ]);
 }
 
+/** An amount is stored with its currency's decimals, and returned as stored. */
+function getDefaultDeliveryPrices(currency) {
+  const zero = roundAmount(0, currency);
+  return { deliveryFee: zero, deliveryMinimum: zero };
+}
+
 /** A new currency would silently change what existing prices mean. */
 async function checkCurrencyChange(transaction, { id, currency, bankQr }) {
   if (!bankQr && (await countMenuItems(transaction, id)) === 0) return;
@@ -66,7 +73,7 @@ async function saveBusinessChanges(transaction, context, { business, fields, vie
   let columns = await parseBusinessFields(transaction, fields, business);
   if (fields.currency && fields.currency !== business.currency) {
     await checkCurrencyChange(transaction, business);
-    columns = { deliveryFee: 0, deliveryMinimum: 0, ...columns };
+    columns = { ...getDefaultDeliveryPrices(fields.currency), ...columns };
   }
   await businessModel.updateBusiness(transaction, business.id, columns);
   if (columns.timeZone)
@@ -83,15 +90,14 @@ async function loadManagedPage(context, viewer, query) {
 }
 
 /** Without a position, lists the popular stores of `countryCode` or of the viewer's current country. */
-export async function listBusinesses({ viewer, query }, context) {
+export function listBusinesses({ viewer, query }, context) {
   const listStores = query.lat === undefined ? listPopularBusinesses : listNearbyBusinesses;
-  const page = await listStores(context.database, {
+  return listStores(context.database, {
     ...query,
     countryCode: query.countryCode ?? viewer.currentCountry,
     viewerId: viewer.id,
     now: context.clock.now(),
   });
-  return mapPage(page, (row) => businessService.serializeBusinessCard(context, row));
 }
 
 export function listOwnBusinesses({ viewer, query }, context) {
@@ -113,6 +119,7 @@ export async function createBusiness({ viewer, body: { clientId, ...fields } }, 
   const ownerId = viewer.id;
   const businessId = await database.transaction(async (transaction) => {
     const { id, isNew } = await businessModel.insertBusiness(transaction, {
+      ...getDefaultDeliveryPrices(fields.currency),
       ...columns,
       ownerId,
       clientId,

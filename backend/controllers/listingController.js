@@ -15,8 +15,8 @@ import { checkOwner } from '../utils/checkOwner.js';
 
 const joinTexts = (listing) => listListingTexts(listing).join('\n');
 
-async function lockOwnListing(transaction, context, { id, viewerId }) {
-  const listing = await loadLockedListing(transaction, context, { id, viewerId });
+async function lockOwnListing(transaction, { id, viewerId }) {
+  const listing = await loadLockedListing(transaction, { id, viewerId });
   checkOwner(listing.authorId, viewerId, `Listing ${id}`);
   return listing;
 }
@@ -40,7 +40,7 @@ function screenListing(transaction, context, listing) {
 }
 
 export function getListing({ viewer, params: { id } }, context) {
-  return loadListing(context.database, context, { id, viewerId: viewer.id });
+  return loadListing(context.database, { id, viewerId: viewer.id });
 }
 
 export function createListing({ viewer, body }, context) {
@@ -61,13 +61,13 @@ export function createListing({ viewer, body }, context) {
       meetupService.checkMeetup(listing, now);
       await meetupService.addAttendee(transaction, context, { listingId: id, userId: viewer.id });
     }
-    return loadListing(transaction, context, { id, viewerId: viewer.id });
+    return loadListing(transaction, { id, viewerId: viewer.id });
   });
 }
 
 export function updateListing({ viewer, params: { id }, body }, context) {
   return context.database.transaction(async (transaction) => {
-    const storedListing = await lockOwnListing(transaction, context, { id, viewerId: viewer.id });
+    const storedListing = await lockOwnListing(transaction, { id, viewerId: viewer.id });
     const mergedInput = { ...storedListing, ...body, type: storedListing.type };
     const listing = {
       ...parseInput(editedListingSchema, mergedInput, 'body'),
@@ -87,13 +87,13 @@ export function updateListing({ viewer, params: { id }, body }, context) {
     if (joinTexts(listing) !== joinTexts(storedListing))
       await screenListing(transaction, context, listing);
     await announceListingChange(transaction, id);
-    return loadListing(transaction, context, { id, viewerId: viewer.id });
+    return loadListing(transaction, { id, viewerId: viewer.id });
   });
 }
 
 export async function deleteListing({ viewer, params: { id } }, context) {
   await context.database.transaction(async (transaction) => {
-    const listing = await lockOwnListing(transaction, context, { id, viewerId: viewer.id });
+    const listing = await lockOwnListing(transaction, { id, viewerId: viewer.id });
     if (listing.type === 'meetup')
       await meetupService.notifyMeetupCancellation(transaction, context, listing);
     await setListingPhotos(transaction, { ...listing, photos: [] });

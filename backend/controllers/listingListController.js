@@ -1,15 +1,15 @@
+import { getListingJson } from '../models/fragments/listingJson.js';
 import { mapPage } from '../models/fragments/pagination.js';
 import * as listingListModel from '../models/listingListModel.js';
-import { serializeListing } from '../services/listingService.js';
 
-async function loadListingPage({ database, clock, config }, viewer, listRows, query) {
+async function loadListingPage({ database, clock }, viewer, listRows, query) {
   const page = await listRows(database, {
     sort: 'latest',
     ...query,
     viewerId: viewer.id,
     now: clock.now(),
   });
-  return mapPage(page, (row) => serializeListing(row, config));
+  return mapPage(page, (row) => ({ json: getListingJson(row) }));
 }
 
 export function listListings({ viewer, query }, context) {

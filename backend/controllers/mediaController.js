@@ -2,6 +2,7 @@ import { requireRecord } from '@majung/common/ApiError.js';
 import { chunkSchema } from '@majung/common/schemas/mediaSchemas.js';
 import { parseInput } from '@majung/common/schemas/parseInput.js';
 import difference from 'lodash-es/difference.js';
+import pick from 'lodash-es/pick.js';
 import range from 'lodash-es/range.js';
 import { parseChunkRequest } from '../middleware/chunkParsing.js';
 import { findMedia, markUploadDeleted } from '../models/mediaModel.js';
@@ -9,15 +10,25 @@ import { isMediaUnderReview } from '../models/reportSnapshotModel.js';
 import { updateAccount } from '../models/userModel.js';
 import { storeChunk } from '../services/media/chunkUpload.js';
 import { getVariantKey } from '../services/media/mediaFiles.js';
-import { attachMedia, purgeMedia, serializeMedia } from '../services/media/mediaService.js';
+import { attachMedia, purgeMedia } from '../services/media/mediaService.js';
 
 // The admin screens show these owners in any state: paused, awaiting approval or suspended.
 const ADMINISTERED_OWNER_TYPES = ['ad', 'business', 'menuItem', 'user'];
+const MEDIA_FIELD_NAMES = [
+  'id',
+  'kind',
+  'url',
+  'thumbnailUrl',
+  'width',
+  'height',
+  'durationMs',
+  'placeholder',
+];
 
-function serializeUpload(media, config) {
+function serializeUpload(media) {
   const { status, errorCode, chunkCount, receivedChunkIndexes } = media;
   return {
-    ...serializeMedia(media, config),
+    ...pick(media, MEDIA_FIELD_NAMES),
     ...(status !== 'ready' && { url: null, thumbnailUrl: null }),
     status,
     errorCode,
@@ -47,12 +58,12 @@ export function uploadChunk({ request, viewer }, context) {
   return context.adapters.fileStorage.withTemporaryDirectory(async (directory) => {
     const { fields, file } = await parseChunkRequest(request, directory);
     const chunk = { ...parseInput(chunkSchema, fields, 'body'), file, uploaderId: viewer.id };
-    return serializeUpload(await storeChunk(context, chunk), context.config);
+    return serializeUpload(await storeChunk(context, chunk));
   });
 }
 
 export async function getMedia({ viewer, params }, context) {
-  return serializeUpload(await requireVisibleMedia(context, params.id, viewer), context.config);
+  return serializeUpload(await requireVisibleMedia(context, params.id, viewer));
 }
 
 export async function getMediaFilePath({ viewer, params }, context) {

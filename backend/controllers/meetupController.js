@@ -21,7 +21,7 @@ function checkSeatAvailable(meetup, now) {
 /** An attendee who repeats this keeps the seat, and returns to the group thread after leaving it. */
 export function joinMeetup({ viewer, params: { id } }, context) {
   return context.database.transaction(async (transaction) => {
-    const meetup = await loadLockedListing(transaction, context, { id, viewerId: viewer.id });
+    const meetup = await loadLockedListing(transaction, { id, viewerId: viewer.id });
     requireRecord(meetup.type === 'meetup', `Meetup ${id}`);
     if (!meetup.isAttending) {
       checkSeatAvailable(meetup, context.clock.now());

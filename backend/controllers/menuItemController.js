@@ -14,10 +14,6 @@ async function requireMenuItem(database, id) {
   return requireRecord(await menuItemModel.findMenuItem(database, id), `Menu item ${id}`);
 }
 
-async function loadMenuItem(context, id) {
-  return businessService.serializeWithPhoto(context, await requireMenuItem(context.database, id));
-}
-
 async function lockMenuItemBusiness(transaction, id, viewer) {
   const { businessId } = await requireMenuItem(transaction, id);
   return businessService.lockOwnBusiness(transaction, businessId, viewer);
@@ -51,8 +47,7 @@ async function saveMenuItemDerivedRecords(transaction, context, { business, id, 
 /** A menu is one page, because a cart is checked against all of it. */
 export async function listMenuItems({ viewer, params: { id } }, context) {
   await businessService.requireReadableBusiness(context, id, viewer);
-  const rows = await menuItemModel.listMenuItems(context.database, id);
-  return toSinglePage(rows.map((row) => businessService.serializeWithPhoto(context, row)));
+  return toSinglePage(await menuItemModel.listMenuItems(context.database, id));
 }
 
 export async function createMenuItem({ viewer, params, body: { clientId, ...fields } }, context) {
@@ -70,7 +65,7 @@ export async function createMenuItem({ viewer, params, body: { clientId, ...fiel
     }
     return id;
   });
-  return loadMenuItem(context, menuItemId);
+  return requireMenuItem(context.database, menuItemId);
 }
 
 export async function updateMenuItem({ viewer, params: { id }, body: fields }, context) {
@@ -84,7 +79,7 @@ export async function updateMenuItem({ viewer, params: { id }, body: fields }, c
       await menuItemModel.moveMenuItemToEnd(transaction, id);
     await saveMenuItemDerivedRecords(transaction, context, { business, id, fields });
   });
-  return loadMenuItem(context, id);
+  return requireMenuItem(context.database, id);
 }
 
 /** Another phone may have changed the menu, so unknown ids are ignored and omitted dishes come last. */

@@ -61,10 +61,7 @@ async function placeOrder(transaction, context, { viewer, request }) {
 
 export async function getOrder({ viewer, params: { id } }, context) {
   const order = await orderModel.findOrder(context.database, id);
-  return serializeStoreRequest(
-    context,
-    requireParty(order, viewer, { description: `Order ${id}` }),
-  );
+  return serializeStoreRequest(requireParty(order, viewer, { description: `Order ${id}` }));
 }
 
 export async function createOrder({ viewer, body: request }, context) {
@@ -90,7 +87,7 @@ export async function updateOrderStatus({ viewer, params, body }, context) {
 
 export async function listOwnOrders({ viewer, query }, context) {
   const page = await orderModel.listOrders(context.database, { userId: viewer.id }, query);
-  return serializeStoreRequestPage(context, page);
+  return serializeStoreRequestPage(page);
 }
 
 export function countOwnOrders({ viewer }, { database }) {
@@ -100,7 +97,7 @@ export function countOwnOrders({ viewer }, { database }) {
 export async function listBusinessOrders({ viewer, params: { id }, query }, context) {
   await requireOwnBusiness(context.database, id, viewer);
   const page = await orderModel.listOrders(context.database, { businessId: id }, query);
-  return serializeStoreRequestPage(context, page);
+  return serializeStoreRequestPage(page);
 }
 
 export async function getQueueSummary({ viewer, params: { id } }, { database, clock }) {

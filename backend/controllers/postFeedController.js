@@ -1,12 +1,8 @@
-import { mapPage } from '../models/fragments/pagination.js';
 import { listFeedPosts } from '../models/postFeedModel.js';
 import * as postModel from '../models/postModel.js';
-import { serializePost } from '../services/postService.js';
 
-async function loadPostPage(context, viewer, listRows, query) {
-  const viewerId = viewer.id;
-  const page = await listRows(context.database, { ...query, viewerId, now: context.clock.now() });
-  return mapPage(page, (row) => serializePost(context, row, { viewerId, origin: query }));
+function loadPostPage({ database, clock }, viewer, listRows, query) {
+  return listRows(database, { viewerId: viewer.id, now: clock.now(), ...query });
 }
 
 /** Without a position, the distance sort falls back to popularity. */

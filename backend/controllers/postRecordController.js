@@ -1,15 +1,15 @@
 import { requireRecord } from '@majung/common/ApiError.js';
 import * as postModel from '../models/postModel.js';
 import { attachMedia } from '../services/media/mediaService.js';
-import { getRevealInstant, requirePostSummary, serializePost } from '../services/postService.js';
+import { getRevealInstant, requirePostSummary } from '../services/postService.js';
 import { screenContent } from '../services/reportService.js';
 import { checkOwner } from '../utils/checkOwner.js';
 
 async function loadPost(context, id, viewer) {
   const viewerId = viewer.id;
   const now = context.clock.now();
-  const row = await postModel.findVisiblePost(context.database, { id, viewerId, now });
-  return serializePost(context, requireRecord(row, `Post ${id}`), { viewerId });
+  const post = await postModel.findVisiblePost(context.database, { id, viewerId, now });
+  return requireRecord(post, `Post ${id}`);
 }
 
 async function lockOwnPost(transaction, id, viewer) {

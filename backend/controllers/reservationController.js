@@ -68,13 +68,13 @@ async function loadReservationPage(context, conditions, query) {
     ...query,
     now: context.clock.now(),
   });
-  return serializeStoreRequestPage(context, page);
+  return serializeStoreRequestPage(page);
 }
 
 export async function getReservation({ viewer, params: { id } }, context) {
   const reservation = await reservationModel.findReservation(context.database, id);
   requireParty(reservation, viewer, { description: `Reservation ${id}` });
-  return serializeStoreRequest(context, reservation);
+  return serializeStoreRequest(reservation);
 }
 
 export async function createReservation({ viewer, body: request }, context) {

@@ -15,12 +15,12 @@ export async function openThread({ viewer, body }, context) {
   return getThread({ viewer, params: { id } }, context);
 }
 
-export async function listThreads({ viewer, query }, { database, contentTypes, config }) {
+export async function listThreads({ viewer, query }, { database, contentTypes }) {
   const page = await threadModel.listThreads(database, contentTypes, {
     ...query,
     viewerId: viewer.id,
   });
-  return mapPage(page, (row) => threadService.serializeThread(row, config));
+  return mapPage(page, threadService.serializeThread);
 }
 
 /** A two-person thread returns, without its earlier messages, when the other member writes again. */

@@ -4,7 +4,7 @@ import * as messageModel from '../models/messageModel.js';
 import { isThreadMember } from '../models/threadMemberModel.js';
 import { serializeMessage, storeMessageOnce } from '../services/messageService.js';
 
-export async function listMessages({ viewer, params, query }, { database, config }) {
+export async function listMessages({ viewer, params, query }, { database }) {
   const threadId = params.id;
   const page = await messageModel.listMessages(database, {
     ...query,
@@ -17,7 +17,7 @@ export async function listMessages({ viewer, params, query }, { database, config
       `Thread ${threadId}`,
     );
   }
-  return mapPage(page, (row) => serializeMessage(row, config));
+  return mapPage(page, serializeMessage);
 }
 
 /** A new message reaches every member through the event bus. A resend is answered directly. */
@@ -26,5 +26,5 @@ export async function submitMessage({ viewer, data }, context) {
   if (isNew) return undefined;
   const [{ message, recipientIds }] = await messageModel.listDeliveries(context.database, [id]);
   const isVisible = recipientIds.includes(viewer.id);
-  return { type: 'message.new', data: serializeMessage({ message, isVisible }, context.config) };
+  return { type: 'message.new', data: serializeMessage({ message, isVisible }) };
 }

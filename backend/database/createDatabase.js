@@ -42,13 +42,22 @@ function convertResultKeys(result) {
   return result?.constructor === Object ? convertRowKeys(result) : result;
 }
 
+/** The server's PUBLIC_URL, on the connections of a database created with `publicUrl`. */
+export const PUBLIC_URL_SQL = "current_setting('majung.public_url')";
+const SET_PUBLIC_URL_SQL = "SELECT set_config('majung.public_url', $1, false)";
+
 /** Returns a knex instance on which identifiers are camelCase in JavaScript and snake_case in SQL. */
-export function createDatabase(databaseUrl, logger, socketTracker) {
+export function createDatabase(databaseUrl, logger, { socketTracker, publicUrl } = {}) {
   const logDriverMessage = (message) => logger.debug(String(message));
   return knex({
     client: 'pg',
     connection: buildConnectionOptions(databaseUrl, socketTracker?.createSocket),
-    pool: { min: 0, max: POOL_SIZE, idleTimeoutMillis: 10_000 },
+    pool: {
+      min: 0,
+      max: POOL_SIZE,
+      idleTimeoutMillis: 10_000,
+      afterCreate: (connection, done) => connection.query(SET_PUBLIC_URL_SQL, [publicUrl], done),
+    },
     acquireConnectionTimeout: 2 * CONNECT_TIMEOUT_MS,
     // Keeps bound values, which can be users' text, out of error messages.
     compileSqlOnError: false,

@@ -1,9 +1,9 @@
 import { insertOnce } from '../database/queries.js';
 import { NEWEST_FIRST, queryPage } from './fragments/pagination.js';
-import { buildMediaListSql } from './mediaModel.js';
+import { buildFirstMediaSql } from './mediaModel.js';
 
 const AD_COLUMNS_SQL = `id, placement, country_code, title, subtitle, illustration, background,
-  target_url, active, created_at, ${buildMediaListSql('ad', 'ads.id')} AS media`;
+  target_url, active, created_at, ${buildFirstMediaSql('ad', 'ads.id')} AS image`;
 
 const queryAds = (database) => database('ads').where({ moderationState: 'visible' });
 const selectAds = (database) => queryAds(database).select(database.raw(AD_COLUMNS_SQL));

@@ -1,13 +1,14 @@
 import mapValues from 'lodash-es/mapValues.js';
 import memoize from 'lodash-es/memoize.js';
 import { buildOpaqueBindingSql } from '../database/queries.js';
-import { BUSINESS_CARD_COLUMNS_SQL, IS_LISTED_SQL } from './businessModel.js';
+import { buildCardColumnsSql, IS_LISTED_SQL, PROMOTION_JOIN_SQL } from './businessModel.js';
 import {
   buildChordSql,
   buildNearestSql,
   buildWithinRadiusSql,
   getDistanceBindings,
 } from './fragments/distance.js';
+import { buildRowJsonTextSql } from './fragments/json.js';
 import {
   buildAfterCursorSql,
   buildCursorValueSql,
@@ -103,10 +104,10 @@ function buildSearchablePageSql(list, filters) {
   );
 }
 
-function buildCardsSql(sortKeysSql) {
-  return `SELECT * FROM (${sortKeysSql}) AS sort_keys JOIN LATERAL (
-      SELECT ${BUSINESS_CARD_COLUMNS_SQL} FROM businesses WHERE ctid = row_address OFFSET 0
-    ) AS card USING (id)`;
+function buildCardsSql(sortKeysSql, chordSql) {
+  const cardSql = `SELECT ${buildCardColumnsSql(chordSql)}
+    FROM businesses ${PROMOTION_JOIN_SQL} WHERE businesses.ctid = row_address`;
+  return `SELECT *, ${buildRowJsonTextSql(cardSql)} AS json FROM (${sortKeysSql}) AS sort_keys`;
 }
 
 function buildNearbySql(filters) {
@@ -115,7 +116,7 @@ function buildNearbySql(filters) {
     UNION ALL
     SELECT * FROM (${buildSearchablePageSql(UNPROMOTED_TIER, filters)}) AS unpromoted
     WHERE (SELECT count(*) < :rowLimit FROM promoted)`;
-  return buildCardsSql(buildPageSql(NEARBY_KEYSET, tiersSql));
+  return buildCardsSql(buildPageSql(NEARBY_KEYSET, tiersSql), 'chord');
 }
 
 function buildPopularSql(filters) {

@@ -1,9 +1,10 @@
 import { listOpenRanges } from '@majung/common/rules/stores/openingHours.js';
 import { insertOnce, queryRow } from '../database/queries.js';
+import { buildDistanceKmSql } from './fragments/distance.js';
 import { NEWEST_FIRST, OLDEST_FIRST, queryPage } from './fragments/pagination.js';
 import { buildSearchColumns, buildSearchSql, getSearchBindings } from './fragments/textSearch.js';
 import { buildVisibilitySql } from './fragments/visibility.js';
-import { buildMediaListSql } from './mediaModel.js';
+import { buildFirstMediaSql } from './mediaModel.js';
 import { buildUserSummarySql } from './userModel.js';
 
 const VISIBILITY_SQL = buildVisibilitySql({ author: 'owner', content: 'businesses' });
@@ -11,20 +12,26 @@ const IS_LISTED_OR_OWN_SQL = `${VISIBILITY_SQL} AND (businesses.status = 'approv
 
 const BUSINESSES_SQL = 'businesses JOIN users AS owner ON owner.id = businesses.owner_id';
 export const IS_LISTED_SQL = `(businesses.status = 'approved' AND ${VISIBILITY_SQL})`;
-export const BUSINESS_PHOTO_SQL = `${buildMediaListSql('business', 'businesses.id')} -> 0`;
+export const BUSINESS_PHOTO_SQL = buildFirstMediaSql('business', 'businesses.id');
 
-/** The columns of a store's card. They need the binding `:now`. */
-export const BUSINESS_CARD_COLUMNS_SQL = `businesses.id, owner_id, name, category, specialty, lat, lng,
-  country_code, time_zone, currency, offers, hours, delivery_fee, is_paused, status,
-  ${BUSINESS_PHOTO_SQL} AS photo,
-  CASE WHEN promotion_periods @> CAST(:now AS timestamptz) THEN (
-    SELECT json_build_object('text', text, 'endDate', end_date) FROM promotions
-    WHERE business_id = businesses.id
-      AND CAST(CAST(:now AS timestamptz) AT TIME ZONE time_zone AS date) BETWEEN start_date AND end_date
-    ORDER BY promotions.created_at DESC LIMIT 1
-  ) END AS promotion`;
+/** Joins a store's current `promotion`, if it has one. It needs the binding `:now`. */
+export const PROMOTION_JOIN_SQL = `LEFT JOIN LATERAL (
+  SELECT text, end_date AS "endDate" FROM promotions
+  WHERE promotion_periods @> CAST(:now AS timestamptz) AND business_id = businesses.id
+    AND CAST(CAST(:now AS timestamptz) AT TIME ZONE time_zone AS date) BETWEEN start_date AND end_date
+  ORDER BY promotions.created_at DESC LIMIT 1
+) AS promotion ON true`;
 
-const DETAIL_COLUMNS_SQL = `${BUSINESS_CARD_COLUMNS_SQL}, description, address, phone, delivery_minimum,
+/** Returns the response fields of a store's card. They need PROMOTION_JOIN_SQL. */
+export function buildCardColumnsSql(chordSql) {
+  return `businesses.id, owner_id AS "ownerId", name, category, specialty,
+    ${BUSINESS_PHOTO_SQL} AS photo, lat, lng, ${buildDistanceKmSql(chordSql)} AS "distanceKm",
+    country_code AS "countryCode", time_zone AS "timeZone", currency, offers, hours,
+    CAST(delivery_fee AS text) AS "deliveryFee", is_paused AS "isPaused", status,
+    to_json(promotion) AS promotion, promotion."endDate" AS "promoUntil"`;
+}
+
+const DETAIL_COLUMNS_SQL = `${buildCardColumnsSql()}, description, address, phone, delivery_minimum,
   delivery_radius_km, bank_qr, status_note, moderation_state, businesses.created_at,
   ${buildUserSummarySql('owner')} AS owner`;
 
@@ -33,7 +40,8 @@ export function findBusiness(database, { id, viewerId, now }) {
   return queryRow(
     database,
     `SELECT ${DETAIL_COLUMNS_SQL}, ${IS_LISTED_SQL} AS is_listed
-     FROM ${BUSINESSES_SQL} WHERE businesses.id = :id AND owner.deletion_requested_at IS NULL`,
+     FROM ${BUSINESSES_SQL} ${PROMOTION_JOIN_SQL}
+     WHERE businesses.id = :id AND owner.deletion_requested_at IS NULL`,
     { id, viewerId, now },
   );
 }
@@ -54,8 +62,8 @@ export function findVisibleBusinessSummary(database, { id, viewerId }) {
 /** Returns a page of businesses in any state, for their owner or an admin. */
 export function listManagedBusinesses(database, { ownerId, status, query, now, ...page }) {
   const selection = database
-    .select(database.raw(DETAIL_COLUMNS_SQL, { now }))
-    .fromRaw(BUSINESSES_SQL)
+    .select(database.raw(DETAIL_COLUMNS_SQL))
+    .fromRaw(`${BUSINESSES_SQL} ${PROMOTION_JOIN_SQL}`, { now })
     .whereNull('owner.deletionRequestedAt');
   if (ownerId) selection.where({ ownerId });
   if (status) selection.where({ status });

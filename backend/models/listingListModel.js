@@ -5,6 +5,7 @@ import mapValues from 'lodash-es/mapValues.js';
 import memoize from 'lodash-es/memoize.js';
 import { buildLiteralsByValue, buildOpaqueBindingSql } from '../database/queries.js';
 import { listGramPrefixes } from './fragments/listingGrams.js';
+import { buildListingColumnsSql } from './fragments/listingJson.js';
 import {
   buildPageSql,
   buildScannedOrIndexedPageSql,
@@ -14,7 +15,7 @@ import {
 } from './fragments/pagination.js';
 import { buildTextMatchSql, getSearchBindings } from './fragments/textSearch.js';
 import { buildVisibleRowsSql } from './fragments/visibleRows.js';
-import { buildListingColumnsSql, VISIBLE_LISTINGS_SQL } from './listingModel.js';
+import { VISIBLE_LISTINGS_SQL } from './listingModel.js';
 
 const SAMPLED_ROW_COUNT = 800;
 const MIN_COMMON_MATCH_COUNT = 3;

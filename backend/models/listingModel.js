@@ -1,42 +1,19 @@
 import { insertOnce, queryRow, queryRows } from '../database/queries.js';
-import { buildCommentCountSql } from './commentModel.js';
+import { buildListingColumnsSql, getListingJson } from './fragments/listingJson.js';
 import { buildVisibleAuthorJoinSql } from './fragments/visibility.js';
 import { buildVisibleRowsSql } from './fragments/visibleRows.js';
-import { buildMediaListSql } from './mediaModel.js';
-import { ATTENDANCE_JSON_SQL } from './meetupAttendeeModel.js';
+import { buildFirstMediaSql } from './mediaModel.js';
 
 const MAX_LOCAL_PRICE_DRIFT = 0.01;
 
 const VISIBLE_AUTHOR_JOIN_SQL = buildVisibleAuthorJoinSql('listings');
 export const VISIBLE_LISTINGS_SQL = `(${buildVisibleRowsSql('listings')}) AS listings`;
 
-/**
- * Selects the input of `serializeListing` from a relation `listings` made by `buildVisibleRowsSql`.
- * With a literal as `typeSql`, the planner drops the other sections' subqueries.
- */
-export const buildListingColumnsSql = (typeSql = 'listings.type') => `
-  listings.id, listings.author_id, listings.type, listings.status, listings.title, listings.body,
-  listings.country_code, listings.city_id, listings.neighborhood, listings.price, listings.currency,
-  listings.starts_at, listings.details, listings.moderation_state, listings.created_at,
-  listings.author,
-  ${buildMediaListSql('listing', 'listings.id')} AS media,
-  (SELECT count(*) FROM listing_favorites WHERE listing_id = listings.id) AS favorite_count,
-  (SELECT true FROM listing_favorites WHERE listing_id = listings.id AND user_id = :viewerId) IS TRUE
-    AS is_favorite,
-  (
-    SELECT count(*) FROM threads
-    WHERE subject_type = 'listing' AND subject_id = listings.id
-      AND NOT is_group AND last_sequence_number > 0
-  ) AS chat_count,
-  CASE ${typeSql} WHEN 'travelInfo' THEN ${buildCommentCountSql('listings.id')} ELSE 0 END
-    AS comment_count,
-  CASE ${typeSql} WHEN 'meetup' THEN ${ATTENDANCE_JSON_SQL} END AS attendance`;
-
 export function buildListingSubjectSql(idSql) {
   return `SELECT json_build_object(
       'title', title, 'link', '/listings/' || listings.id, 'type', type, 'status', status,
       'price', CAST(price AS text), 'currency', currency, 'startsAt', starts_at, 'details', details,
-      'photo', ${buildMediaListSql('listing', 'listings.id')} -> 0
+      'photo', ${buildFirstMediaSql('listing', 'listings.id')}
     )
     FROM listings ${VISIBLE_AUTHOR_JOIN_SQL} WHERE listings.id = ${idSql}`;
 }
@@ -45,12 +22,13 @@ export function insertListing(database, values) {
   return insertOnce(database, 'listings', ['authorId', 'clientId'], values);
 }
 
-export function findVisibleListing(database, { id, viewerId }) {
-  return queryRow(
+export async function findVisibleListing(database, { id, viewerId }) {
+  const row = await queryRow(
     database,
     `SELECT ${buildListingColumnsSql()} FROM ${VISIBLE_LISTINGS_SQL} WHERE listings.id = :id`,
     { id, viewerId },
   );
+  return row && JSON.parse(getListingJson(row));
 }
 
 export function findVisibleListingSummary(database, { id, viewerId }) {

@@ -1,25 +1,37 @@
+import { PUBLIC_URL_SQL } from '../database/createDatabase.js';
 import { queryRow, queryRows } from '../database/queries.js';
+import { buildRowJsonSql } from './fragments/json.js';
 
-/**
- * Returns SQL for the JSON array of an owner's media, in order. `ownerType` and `ownerIdSql` must
- * be constants. Pass each item to `serializeMedia`.
- */
-export function buildMediaListSql(ownerType, ownerIdSql) {
-  return `to_json(ARRAY(
-    SELECT json_build_object(
-      'id', media.id, 'kind', media.kind, 'width', media.width, 'height', media.height,
-      'durationMs', media.duration_ms, 'placeholder', media.placeholder
-    )
+const URL_COLUMNS_SQL = `concat(${PUBLIC_URL_SQL}, '/media/', media.id, '/file') AS url,
+  concat(${PUBLIC_URL_SQL}, '/media/', media.id, '/thumbnail') AS "thumbnailUrl"`;
+
+/** Selects the response fields of an owner's media. `ownerType` and `ownerIdSql` must be constants. */
+function buildOwnerMediaSql(ownerType, ownerIdSql) {
+  return `SELECT media.id, media.kind, ${URL_COLUMNS_SQL}, width, height,
+      duration_ms AS "durationMs", placeholder
     FROM media WHERE media.owner_id = ${ownerIdSql} AND media.owner_type = '${ownerType}'
-    ORDER BY media.sort_index
-  ))`;
+    ORDER BY media.sort_index`;
+}
+
+/** Returns SQL for an owner's first media as JSON, or null. */
+export function buildFirstMediaSql(ownerType, ownerIdSql) {
+  return buildRowJsonSql(`${buildOwnerMediaSql(ownerType, ownerIdSql)} LIMIT 1`);
+}
+
+/** Returns the one-row relation `media_list` with the `items`, `ids` and `has_video` of an owner. */
+export function buildMediaListSql(ownerType, ownerIdSql) {
+  return `(
+    SELECT coalesce(json_agg(media), '[]') AS items, coalesce(json_agg(id), '[]') AS ids,
+      bool_or(kind = 'video') AS has_video
+    FROM (${buildOwnerMediaSql(ownerType, ownerIdSql)}) AS media
+  ) AS media_list`;
 }
 
 export function findMedia(database, id) {
   return queryRow(
     database,
     `SELECT id, uploader_id, status, error_code, chunk_count, received_chunk_indexes, kind, width,
-            height, duration_ms, placeholder, owner_type, owner_id
+            height, duration_ms, placeholder, owner_type, owner_id, ${URL_COLUMNS_SQL}
      FROM media WHERE id = :id AND status <> 'deleted' AND uploader_id IS NOT NULL`,
     { id },
   );
@@ -33,7 +45,10 @@ export async function lockUploads(transaction, uploaderId) {
 }
 
 export function findUpload(transaction, { uploaderId, uploadId }) {
-  return transaction('media').where({ uploaderId, uploadId }).forUpdate().first();
+  return transaction('media')
+    .where({ uploaderId, uploadId })
+    .forUpdate()
+    .first('*', transaction.raw(URL_COLUMNS_SQL));
 }
 
 /** Returns `{ uploadCount, byteCount }` of the user's uploads whose chunks are still stored. */
@@ -53,7 +68,10 @@ export async function insertUpload(database, values) {
 
 /** Returns the updated row, or nothing when no row matches `conditions`. */
 export async function updateMedia(database, conditions, changes) {
-  const [media] = await database('media').where(conditions).update(changes).returning('*');
+  const [media] = await database('media')
+    .where(conditions)
+    .update(changes)
+    .returning(['*', database.raw(URL_COLUMNS_SQL)]);
   return media;
 }
 

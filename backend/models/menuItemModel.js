@@ -1,9 +1,9 @@
 import { insertOnce, queryRow, queryRows } from '../database/queries.js';
-import { buildMediaListSql } from './mediaModel.js';
+import { buildFirstMediaSql } from './mediaModel.js';
 
 const SELECT_MENU_ITEMS_SQL = `
   SELECT menu_items.id, business_id, menu_items.name, local_name, menu_items.description, section,
-    price, currency, available, ${buildMediaListSql('menuItem', 'menu_items.id')} -> 0 AS photo
+    price, currency, available, ${buildFirstMediaSql('menuItem', 'menu_items.id')} AS photo
   FROM menu_items JOIN businesses ON businesses.id = business_id`;
 
 export function listMenuItems(database, businessId) {

@@ -2,7 +2,7 @@ import { queryRow, queryRows } from '../database/queries.js';
 import { buildCappedCountSql } from './fragments/cappedCount.js';
 import { queryPage } from './fragments/pagination.js';
 import { buildVisibilitySql } from './fragments/visibility.js';
-import { buildMediaListSql } from './mediaModel.js';
+import { buildFirstMediaSql } from './mediaModel.js';
 import { buildUserSummarySql } from './userModel.js';
 
 const INBOX_KEYSET = { direction: 'DESC', columns: { sequence_number: 'bigint' } };
@@ -15,7 +15,7 @@ const VISIBLE_NOTIFICATIONS_SQL = `
 
 // Not copied into `data`, so that deleted or removed content also disappears from inboxes.
 const PREVIEW_COLUMNS_SQL = `(
-  SELECT ${buildMediaListSql('post', 'posts.id')} -> 0 FROM posts
+  SELECT ${buildFirstMediaSql('post', 'posts.id')} FROM posts
   WHERE posts.id = CAST(notification.data ->> 'postId' AS uuid) AND moderation_state <> 'removed'
 ) AS photo, (
   SELECT text FROM comments

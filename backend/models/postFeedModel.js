@@ -18,8 +18,8 @@ import {
   queryPage,
   ROW_LIMIT_SQL,
 } from './fragments/pagination.js';
+import { buildPostJsonSql, IS_LOCATION_REVEALED_SQL } from './fragments/postJson.js';
 import { buildVisibleRowsSql } from './fragments/visibleRows.js';
-import { IS_LOCATION_REVEALED_SQL, POST_COLUMNS_SQL } from './postModel.js';
 
 const KEYSET_BY_SORT = {
   latest: NEWEST_FIRST,
@@ -46,7 +46,7 @@ function buildNearestFeedSql({ keyset, categorySql, hasRadius }) {
     conditionSql: buildAfterCursorSql(keyset),
     limitSql: ROW_LIMIT_SQL,
   });
-  return `SELECT ${POST_COLUMNS_SQL}, chord FROM (${nearestSql}) AS posts
+  return `SELECT chord, id, ${buildPostJsonSql('chord')} AS json FROM (${nearestSql}) AS posts
     WHERE ${hasRadius ? 'chord <= :radiusChord' : 'true'}`;
 }
 
@@ -89,7 +89,7 @@ function buildAreaPageSql(options) {
   );
 }
 
-function buildFeedSql({ sort, category, hasRadius, cellSize }) {
+function buildFeedSql({ sort, category, hasOrigin, hasRadius, cellSize }) {
   const categorySql = category ? `posts.category = ${LITERAL_BY_CATEGORY[category]}` : 'true';
   const options = { keyset: KEYSET_BY_SORT[sort], categorySql, hasRadius, cellSize };
   if (sort === 'distance') return buildNearestFeedSql(options);
@@ -97,7 +97,8 @@ function buildFeedSql({ sort, category, hasRadius, cellSize }) {
   const postsSql = hasRadius
     ? buildAreaPageSql(options)
     : buildVisibleRowsSql(`(SELECT * FROM posts WHERE ${categorySql})`);
-  return `SELECT ${POST_COLUMNS_SQL} FROM (${postsSql}) AS posts`;
+  const jsonSql = buildPostJsonSql(hasOrigin && buildChordSql('posts.point'));
+  return `SELECT ${Object.keys(options.keyset.columns)}, ${jsonSql} AS json FROM (${postsSql}) AS posts`;
 }
 
 const getFeedSql = memoize(buildFeedSql, JSON.stringify);
@@ -105,9 +106,16 @@ const getFeedSql = memoize(buildFeedSql, JSON.stringify);
 /** `options` is a parsed `feedQuerySchema` with `viewerId` and `now`. */
 export function listFeedPosts(database, options) {
   const { sort, category, radiusKm } = options;
+  const hasOrigin = options.lat !== undefined;
   const hasRadius = radiusKm !== undefined;
   const box = hasRadius ? getBoundingBox(options) : null;
-  const feedSql = getFeedSql({ sort, category, hasRadius, cellSize: box && findCellSize(box) });
+  const feedSql = getFeedSql({
+    sort,
+    category,
+    hasOrigin,
+    hasRadius,
+    cellSize: box && findCellSize(box),
+  });
   return queryPage(database, KEYSET_BY_SORT[sort], feedSql, {
     ...options,
     ...box,

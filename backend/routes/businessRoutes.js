@@ -4,6 +4,7 @@ import { pageQuerySchema } from '@majung/common/schemas/primitives.js';
 import * as businessController from '../controllers/businessController.js';
 import * as menuItemController from '../controllers/menuItemController.js';
 import * as promotionController from '../controllers/promotionController.js';
+import { sendJsonTextPage } from '../utils/sendJson.js';
 import { adminRecordRoute, guestRecordRoute, userRecordRoute } from './routePresets.js';
 
 export default [
@@ -13,6 +14,7 @@ export default [
     access: 'guest',
     query: schemas.businessListQuerySchema,
     controller: businessController.listBusinesses,
+    send: sendJsonTextPage,
   },
   {
     method: 'post',

@@ -20,10 +20,18 @@ import {
   updatePost,
 } from '../controllers/postRecordController.js';
 import { getPublicProfile } from '../controllers/publicProfileController.js';
+import { sendJsonTextPage } from '../utils/sendJson.js';
 import { guestRecordRoute, userRecordRoute } from './routePresets.js';
 
 export default [
-  { method: 'get', path: '/posts', access: 'guest', query: feedQuerySchema, controller: listPosts },
+  {
+    method: 'get',
+    path: '/posts',
+    access: 'guest',
+    query: feedQuerySchema,
+    controller: listPosts,
+    send: sendJsonTextPage,
+  },
   {
     method: 'post',
     path: '/posts',
@@ -59,6 +67,7 @@ export default [
     access: 'user',
     query: pageQuerySchema,
     controller: listSavedPosts,
+    send: sendJsonTextPage,
   },
   { method: 'get', path: '/users/:id', ...guestRecordRoute, controller: getPublicProfile },
   {
@@ -67,5 +76,6 @@ export default [
     ...guestRecordRoute,
     query: pageQuerySchema,
     controller: listPostsByAuthor,
+    send: sendJsonTextPage,
   },
 ];

@@ -19,6 +19,7 @@ import {
   listListingsByAuthor,
 } from '../controllers/listingListController.js';
 import { joinMeetup, leaveMeetup } from '../controllers/meetupController.js';
+import { sendJsonTextPage } from '../utils/sendJson.js';
 import { guestRecordRoute, userRecordRoute } from './routePresets.js';
 
 export default [
@@ -28,6 +29,7 @@ export default [
     access: 'guest',
     query: listingQuerySchema,
     controller: listListings,
+    send: sendJsonTextPage,
   },
   { method: 'get', path: '/listings/:id', ...guestRecordRoute, controller: getListing },
   {
@@ -36,6 +38,7 @@ export default [
     ...guestRecordRoute,
     query: userListingQuerySchema,
     controller: listListingsByAuthor,
+    send: sendJsonTextPage,
   },
   {
     method: 'get',
@@ -43,6 +46,7 @@ export default [
     access: 'user',
     query: pageQuerySchema,
     controller: listFavoriteListings,
+    send: sendJsonTextPage,
   },
   {
     method: 'post',

@@ -5,7 +5,6 @@ import { getMeetupStart } from '@majung/common/rules/listings.js';
 import pick from 'lodash-es/pick.js';
 import { buildListingSearchColumns } from '../models/fragments/listingGrams.js';
 import * as listingModel from '../models/listingModel.js';
-import { serializeMedia } from './media/mediaService.js';
 import { findRateQuotes } from './rateQuoteService.js';
 import { sendSocketEvent } from './socketEventService.js';
 
@@ -21,42 +20,15 @@ const COLUMN_NAMES = [
   'currency',
 ];
 
-export function serializeListing(row, config) {
-  const listing = {
-    id: row.id,
-    authorId: row.authorId,
-    author: row.author,
-    type: row.type,
-    status: row.status,
-    title: row.title,
-    body: row.body,
-    countryCode: row.countryCode,
-    cityId: row.cityId,
-    neighborhood: row.neighborhood,
-    price: row.price,
-    currency: row.currency,
-    startsAt: row.startsAt,
-    favoriteCount: row.favoriteCount,
-    isFavorite: row.isFavorite,
-    chatCount: row.chatCount,
-    commentCount: row.commentCount,
-    moderationState: row.moderationState,
-    createdAt: row.createdAt,
-    photos: row.media.map(({ id }) => id),
-    media: row.media.map((item) => serializeMedia(item, config)),
-  };
-  return Object.assign(listing, row.details, row.attendance);
-}
-
-export async function loadListing(database, { config }, { id, viewerId }) {
-  const row = await listingModel.findVisibleListing(database, { id, viewerId });
-  return serializeListing(requireRecord(row, `Listing ${id}`), config);
+export async function loadListing(database, { id, viewerId }) {
+  const listing = await listingModel.findVisibleListing(database, { id, viewerId });
+  return requireRecord(listing, `Listing ${id}`);
 }
 
 /** Reads the listing after taking its lock, so that the result includes every earlier write. */
-export async function loadLockedListing(transaction, context, { id, viewerId }) {
+export async function loadLockedListing(transaction, { id, viewerId }) {
   await listingModel.lockListing(transaction, id);
-  return loadListing(transaction, context, { id, viewerId });
+  return loadListing(transaction, { id, viewerId });
 }
 
 /** Returns the rate from `currency` to the country's currency, or nothing while it is unknown. */

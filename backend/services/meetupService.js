@@ -5,7 +5,7 @@ import { notifyUser } from './notificationService.js';
 import { createGroupThread, removeThreadMember } from './threadService.js';
 
 function isRescheduled(meetup, storedMeetup) {
-  return getMeetupStart(meetup)?.getTime() !== storedMeetup.startsAt?.getTime();
+  return (getMeetupStart(meetup)?.toISOString() ?? null) !== storedMeetup.startsAt;
 }
 
 function upsertGroupThread(transaction, context, listingId, memberIds) {
@@ -67,7 +67,7 @@ export async function notifyMeetupChange(transaction, context, meetup, storedMee
 
 /** Deleting a meetup that has already started cancels nothing. */
 export async function notifyMeetupCancellation(transaction, context, meetup) {
-  if (meetup.startsAt && meetup.startsAt <= context.clock.now()) return;
+  if (meetup.startsAt && new Date(meetup.startsAt) <= context.clock.now()) return;
   const notification = { kind: 'meetupCancelled', link: '/community?type=meetup' };
   await notifyAttendees(transaction, context, meetup, notification);
 }

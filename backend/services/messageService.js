@@ -3,17 +3,11 @@ import { HIDDEN_MESSAGE_FIELDS } from '@majung/common/rules/messageHistory.js';
 import { isUniqueViolation } from '../database/databaseErrors.js';
 import { insertMessage } from '../models/messageModel.js';
 import { findFlaggedWords } from './flaggedWordService.js';
-import { attachMedia, serializeMedia } from './media/mediaService.js';
+import { attachMedia } from './media/mediaService.js';
 import { screenContent } from './reportService.js';
 
-export function serializeMessage({ message, isVisible = true }, config) {
-  return {
-    ...message,
-    photo: message.photo && serializeMedia(message.photo, config),
-    createdAt: new Date(message.createdAt),
-    isHidden: false,
-    ...(!isVisible && HIDDEN_MESSAGE_FIELDS),
-  };
+export function serializeMessage({ message, isVisible }) {
+  return isVisible ? message : { ...message, ...HIDDEN_MESSAGE_FIELDS };
 }
 
 async function insertPermittedMessage(database, { clock }, message) {

@@ -2,25 +2,23 @@ import { createHash } from 'node:crypto';
 import { ApiError, requireRecord } from '@majung/common/ApiError.js';
 import { deleteMember } from '../models/threadMemberModel.js';
 import { findThread, upsertThread } from '../models/threadModel.js';
-import { serializeMessage } from './messageService.js';
 import { sendSocketEvent } from './socketEventService.js';
 
-export function serializeThread(thread, config) {
-  const { subjectId, subject, counterpart, lastMessage } = thread;
+export function serializeThread(thread) {
+  const { subjectId, subject, counterpart } = thread;
   return {
     ...thread,
     // The subject of a `user` thread is, for each member, the other one.
     subjectId: subjectId ?? counterpart?.id ?? null,
     listingId: thread.subjectType === 'listing' ? subjectId : null,
     title: subject?.title ?? counterpart?.displayName ?? null,
-    lastMessage: lastMessage && serializeMessage({ message: lastMessage }, config),
   };
 }
 
 /** Returns the thread as `viewerId` sees it, or nothing for a non-member. */
-export async function loadThread({ database, contentTypes, config }, { id, viewerId }) {
+export async function loadThread({ database, contentTypes }, { id, viewerId }) {
   const thread = await findThread(database, contentTypes, { id, viewerId });
-  return thread && serializeThread(thread, config);
+  return thread && serializeThread(thread);
 }
 
 /** Returns the id of the thread between `userId` and the subject's author, which it may create. */

@@ -1,20 +1,19 @@
 import { RECONNECTED_EVENT } from '../database/eventBus.js';
 import { listDeliveries, MESSAGE_STORED_EVENT } from '../models/messageModel.js';
 import { findNotification } from '../models/notificationModel.js';
-import { serializeMessage } from '../services/messageService.js';
 import { NOTIFICATION_STORED_EVENT } from '../services/notificationService.js';
 import { SOCKET_FRAME_EVENT } from '../services/socketEventService.js';
 import { createBatchQueue } from './batchQueue.js';
 
 /** Sends the events of all instances to the sockets in `registry`. */
-export function forwardEvents({ config, database, eventBus, logger }, registry) {
+export function forwardEvents({ database, eventBus, logger }, registry) {
   const requestSync = () => registry.sendToAll('sync.required');
   eventBus.subscribe(RECONNECTED_EVENT, requestSync);
 
   const deliveryQueue = createBatchQueue({
     async processBatch(messageIds) {
       for (const { message, recipientIds } of await listDeliveries(database, messageIds)) {
-        registry.sendToUsers(recipientIds, 'message.new', serializeMessage({ message }, config));
+        registry.sendToUsers(recipientIds, 'message.new', message);
       }
     },
     onError(error) {

@@ -82,7 +82,7 @@ const businessFieldsSchema = z.object({
 
 export function createBusinessFormSchema({ currency, countryCode }) {
   const priceOrZeroSchema = allowBlank(createPriceSchema(currency))
-    .transform((price) => (price === null ? '0' : price))
+    .transform((price) => (price === null ? roundAmount(0, currency) : price))
     .optional();
   return businessFieldsSchema.extend({
     phone: allowBlank(createPhoneSchema([countryCode])),

@@ -1,6 +1,7 @@
 // These fragments use the aliases `thread`, `member` (the viewer's membership), `message` and `sender`.
-import { buildMediaListSql } from '../mediaModel.js';
+import { buildFirstMediaSql } from '../mediaModel.js';
 import { buildUserSummarySql } from '../userModel.js';
+import { buildIsoInstantSql } from './json.js';
 import { buildVisibilitySql } from './visibility.js';
 
 const MEMBER_ID_SQL = 'member.user_id';
@@ -20,8 +21,9 @@ export const MESSAGE_JSON_SQL = `json_build_object(
   'senderId', sender.id,
   'sender', CASE WHEN sender.id IS NOT NULL THEN ${buildUserSummarySql('sender')} END,
   'text', message.text,
-  'photo', ${buildMediaListSql('message', 'message.id')} -> 0,
-  'createdAt', message.created_at
+  'photo', ${buildFirstMediaSql('message', 'message.id')},
+  'createdAt', ${buildIsoInstantSql('message.created_at')},
+  'isHidden', false
 )`;
 
 export const IS_MESSAGE_VISIBLE_SQL = `CASE

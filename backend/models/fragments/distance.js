@@ -1,6 +1,6 @@
 // A position is indexed as a `cube` point on the unit sphere, made by the SQL function
 // `to_unit_point(lat, lng)`. The distance between two points is a chord length.
-import { convertKmToChord } from '@majung/common/rules/geo.js';
+import { convertKmToChord, EARTH_RADIUS_KM } from '@majung/common/rules/geo.js';
 
 // As subqueries, these are computed once for a statement and not once for each row.
 const ORIGIN_SQL = '(SELECT to_unit_point(:originLat, :originLng))';
@@ -17,6 +17,11 @@ export function getDistanceBindings({ lat, lng, radiusKm }) {
 
 export function buildChordSql(pointColumn) {
   return `(${pointColumn} <-> ${ORIGIN_SQL})`;
+}
+
+/** Without `chordSql`, the distance is null. */
+export function buildDistanceKmSql(chordSql) {
+  return chordSql ? `2 * ${EARTH_RADIUS_KM} * asin(least(${chordSql} / 2, 1))` : 'NULL';
 }
 
 /**

@@ -9,13 +9,6 @@ const UNATTACHED_LIFETIME_MS = 2 * DAY_MS;
 // Longer than a request or a transcode may take.
 const TEMPORARY_FILE_LIFETIME_MS = HOUR_MS;
 
-/** Returns the response fields of ready media, such as an item of `buildMediaListSql`. */
-export function serializeMedia({ id, kind, width, height, durationMs, placeholder }, config) {
-  const url = `${config.publicUrl}/media/${id}/file`;
-  const thumbnailUrl = `${config.publicUrl}/media/${id}/thumbnail`;
-  return { id, kind, url, thumbnailUrl, width, height, durationMs, placeholder };
-}
-
 function checkAttachable(id, media, { uploaderId, ownerType, ownerId }) {
   if (media?.ownerType === ownerType && media.ownerId === ownerId) return;
   if (!media || media.uploaderId !== uploaderId || media.ownerId || media.status === 'deleted') {

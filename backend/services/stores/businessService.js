@@ -1,42 +1,11 @@
 import { ApiError, requireRecord } from '@majung/common/ApiError.js';
-import { convertChordToKm } from '@majung/common/rules/geo.js';
-import { roundAmount } from '@majung/common/rules/money.js';
 import { findBusiness, findBusinessSettings, lockBusiness } from '../../models/businessModel.js';
 import { checkOwner } from '../../utils/checkOwner.js';
-import { attachMedia, serializeMedia } from '../media/mediaService.js';
+import { attachMedia } from '../media/mediaService.js';
 import { screenContent } from '../reportService.js';
 
 export function listPaymentMethods({ adapters }, { bankQr }) {
   return ['cash', bankQr && 'bankQr', adapters.paymentProvider && 'card'].filter(Boolean);
-}
-
-/** Returns a copy of `record` whose `photo`, if any, has its response fields. */
-export function serializeWithPhoto({ config }, record) {
-  return { ...record, photo: record.photo && serializeMedia(record.photo, config) };
-}
-
-export function serializeBusinessCard({ config }, row) {
-  return {
-    id: row.id,
-    ownerId: row.ownerId,
-    name: row.name,
-    category: row.category,
-    specialty: row.specialty,
-    photo: row.photo && serializeMedia(row.photo, config),
-    lat: row.lat,
-    lng: row.lng,
-    distanceKm: row.chord === undefined ? null : convertChordToKm(row.chord),
-    countryCode: row.countryCode,
-    timeZone: row.timeZone,
-    currency: row.currency,
-    offers: row.offers,
-    hours: row.hours,
-    deliveryFee: roundAmount(row.deliveryFee, row.currency),
-    isPaused: row.isPaused,
-    status: row.status,
-    promotion: row.promotion,
-    promoUntil: row.promotion?.endDate ?? null,
-  };
 }
 
 function canManageBusiness(viewer, { ownerId }) {
@@ -44,18 +13,12 @@ function canManageBusiness(viewer, { ownerId }) {
 }
 
 export function serializeBusiness(context, row, viewer) {
+  const { owner, statusNote, bankQr, isListed: _isListed, ...publicFields } = row;
   return {
-    ...serializeBusinessCard(context, row),
-    description: row.description,
-    address: row.address,
-    phone: row.phone,
-    deliveryMinimum: roundAmount(row.deliveryMinimum, row.currency),
-    deliveryRadiusKm: row.deliveryRadiusKm,
+    ...publicFields,
     paymentMethods: listPaymentMethods(context, row),
-    moderationState: row.moderationState,
-    createdAt: row.createdAt,
-    ...(canManageBusiness(viewer, row) && { owner: row.owner, statusNote: row.statusNote }),
-    ...(viewer.id === row.ownerId && { bankQr: row.bankQr }),
+    ...(canManageBusiness(viewer, row) && { owner, statusNote }),
+    ...(viewer.id === row.ownerId && { bankQr }),
   };
 }
 

@@ -3,7 +3,6 @@ import { ApiError, requireRecord } from '@majung/common/ApiError.js';
 import { canEverSetStatus, canTransition } from '@majung/common/rules/stores/transitions.js';
 import { mapPage } from '../../models/fragments/pagination.js';
 import { sendSocketEvent } from '../socketEventService.js';
-import { serializeWithPhoto } from './businessService.js';
 
 export const OWNER_ALERT_JOB = 'alert-store-owner';
 
@@ -63,11 +62,11 @@ export function announceChange(transaction, type, { id, userId, ownerId, busines
   });
 }
 
-export function serializeStoreRequest(context, row) {
-  const { chargeKey: _chargeKey, chargeStartedAt: _chargeStartedAt, business, ...fields } = row;
-  return { ...fields, business: business && serializeWithPhoto(context, business) };
+export function serializeStoreRequest(row) {
+  const { chargeKey: _chargeKey, chargeStartedAt: _chargeStartedAt, ...fields } = row;
+  return fields;
 }
 
-export function serializeStoreRequestPage(context, page) {
-  return mapPage(page, (row) => serializeStoreRequest(context, row));
+export function serializeStoreRequestPage(page) {
+  return mapPage(page, serializeStoreRequest);
 }

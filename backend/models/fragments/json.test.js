@@ -1,0 +1,14 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { assertProperty } from '../../../test/support/propertyTest.js';
+import { mergeJsonObjects } from './json.js';
+
+test('merging JSON texts equals merging their objects', () => {
+  const object = fc.dictionary(fc.constantFrom('a', 'b', '"}'), fc.jsonValue({ maxDepth: 2 }));
+  assertProperty(fc.array(fc.option(object)), (objects) => {
+    const texts = objects.map((value) => value && JSON.stringify(value));
+    const expectedText = JSON.stringify(Object.assign({}, ...objects));
+    assert.deepEqual(JSON.parse(mergeJsonObjects(...texts)), JSON.parse(expectedText));
+  });
+});
