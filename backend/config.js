@@ -8,6 +8,7 @@ const httpUrlSchema = z.url({ protocol: /^https?$/, error: 'must be an http or h
 
 const settingsSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(3).optional(),
   JWT_SECRET: z.string().min(32, 'must have 32 characters or more'),
   PUBLIC_URL: httpUrlSchema.pipe(
     z
@@ -55,6 +56,7 @@ export function readConfig(environment) {
   const settings = parseSettings(serverSettingsSchema, environment);
   return {
     databaseUrl: settings.DATABASE_URL,
+    databasePoolSize: settings.DATABASE_POOL_SIZE,
     // jsonwebtoken verifies about 40 times faster with a KeyObject than with a string.
     secretKey: createSecretKey(Buffer.from(settings.JWT_SECRET)),
     publicUrl: settings.PUBLIC_URL.replace(/\/+$/, ''),

@@ -5,9 +5,10 @@ const KEEP_ALIVE_DELAY_MS = 10_000;
 const SESSION_SETTINGS = [
   // JIT compilation costs more than it saves on short indexed queries.
   'jit=off',
+  // A page repeats too few look-ups to repay the hash table.
+  'enable_memoize=off',
   // The default assumes a spinning disk, and prefers sorting all matches to an ordered index scan.
   'random_page_cost=1.1',
-  'timezone=UTC',
   // PostgreSQL releases the locks of an unreachable instance after 25 seconds, not after two hours.
   'tcp_keepalives_idle=10',
   'tcp_keepalives_interval=5',

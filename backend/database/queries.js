@@ -1,8 +1,9 @@
+import { convertArrayRows } from './columnNames.js';
+
 const BINDING_PATTERN = /(?<![:\w]):([a-z]\w*)/g;
 
 const statementBySql = new Map();
 
-/** Numbers the bindings of `sql` once. knex would repeat that on each call. */
 function getStatement(sql) {
   if (!statementBySql.has(sql)) {
     const bindingNames = [...new Set(sql.match(BINDING_PATTERN))].map((match) => match.slice(1));
@@ -17,17 +18,24 @@ function getStatement(sql) {
 
 /**
  * Runs `sql` as a prepared statement and returns its rows. Values go in `bindings` and are
- * referenced as `:name`; interpolate only constant fragments into `sql`.
+ * referenced as `:name`; interpolate only constant fragments into `sql`. `types` replaces pg's parsers.
  */
-export async function queryRows(database, sql, bindings = {}) {
+export async function queryRows(database, sql, bindings = {}, types) {
   const { name, text, bindingNames } = getStatement(sql);
   const values = bindingNames.map((bindingName) => {
     if (bindings[bindingName] === undefined)
       throw new Error(`Binding :${bindingName} is undefined`);
     return bindings[bindingName];
   });
-  const { rows } = await database.raw(text).options({ name, values, rowMode: 'array' });
-  return rows;
+  // `database.raw` would build and scan the statement again on each call.
+  const connection = await database.client.acquireConnection();
+  try {
+    return convertArrayRows(
+      await connection.query({ name, text, values, types, rowMode: 'array' }),
+    );
+  } finally {
+    await database.client.releaseConnection(connection);
+  }
 }
 
 export async function queryRow(database, sql, bindings) {

@@ -16,6 +16,12 @@ export function buildIsoInstantSql(instantSql) {
   return `to_char(${instantSql}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 }
 
+/** Does the same for a `timestamptz` as PostgreSQL sends it: `2027-01-08 09:30:00.5+00`. */
+export function convertToIsoInstant(text) {
+  const [date, time, fraction = ''] = text.replace('+00', '').split(/[ .]/);
+  return `${date}T${time}.${fraction.padEnd(3, '0')}Z`;
+}
+
 /** Returns the JSON text of an object with the members of all `objectTexts`, which may be null. */
 export function mergeJsonObjects(...objectTexts) {
   const memberLists = objectTexts.map((text) => text?.slice(1, -1));
