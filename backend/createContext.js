@@ -3,6 +3,7 @@ import { createSocketTracker } from './database/connectionOptions.js';
 import { createDatabase } from './database/createDatabase.js';
 import { createEventBus } from './database/eventBus.js';
 import { createJobQueue } from './database/jobQueue.js';
+import { createSearchSampleCache } from './models/fragments/searchPlan.js';
 import { createViewerLoader } from './models/sessionModel.js';
 import { importDirectory } from './utils/importDirectory.js';
 
@@ -17,6 +18,7 @@ export async function createContext({ config, adapters, logger }) {
   const database = createDatabase(config.databaseUrl, logger, {
     socketTracker,
     publicUrl: config.publicUrl,
+    poolSize: config.databasePoolSize,
   });
   return {
     config,
@@ -26,6 +28,7 @@ export async function createContext({ config, adapters, logger }) {
     contentTypes: keyBy(contentTypes, 'name'),
     database,
     viewerLoader: createViewerLoader(database),
+    searchSampleCache: createSearchSampleCache(),
     eventBus: createEventBus(config.databaseUrl, logger, socketTracker),
     jobQueue: createJobQueue(config.databaseUrl, jobDefinitions, logger, socketTracker),
   };

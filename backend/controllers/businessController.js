@@ -92,7 +92,7 @@ async function loadManagedPage(context, viewer, query) {
 /** Without a position, lists the popular stores of `countryCode` or of the viewer's current country. */
 export function listBusinesses({ viewer, query }, context) {
   const listStores = query.lat === undefined ? listPopularBusinesses : listNearbyBusinesses;
-  return listStores(context.database, {
+  return listStores(context, {
     ...query,
     countryCode: query.countryCode ?? viewer.currentCountry,
     viewerId: viewer.id,

@@ -2,12 +2,12 @@ import { getListingJson } from '../models/fragments/listingJson.js';
 import { mapPage } from '../models/fragments/pagination.js';
 import * as listingListModel from '../models/listingListModel.js';
 
-async function loadListingPage({ database, clock }, viewer, listRows, query) {
-  const page = await listRows(database, {
+async function loadListingPage(context, viewer, listRows, query) {
+  const page = await listRows(context, {
     sort: 'latest',
     ...query,
     viewerId: viewer.id,
-    now: clock.now(),
+    now: context.clock.now(),
   });
   return mapPage(page, (row) => ({ json: getListingJson(row) }));
 }

@@ -1,5 +1,7 @@
 export async function up(knex) {
   await knex.raw(`
+    -- Lists read the newest rows from a covering index, which spares the table only for vacuumed rows.
+    -- A scale factor of 0 starts a vacuum after every 1,000 inserts, however large the table is.
     CREATE TABLE media (
       id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
       -- The row outlives its uploader, because the cleanup job finds the files through it.
@@ -25,7 +27,7 @@ export async function up(knex) {
       UNIQUE (uploader_id, upload_id),
       CHECK (num_nulls(owner_type, owner_id, sort_index) IN (0, 3)),
       CHECK (owner_id IS NULL OR status = 'ready')
-    );
+    ) WITH (autovacuum_vacuum_insert_scale_factor = 0);
     CREATE INDEX media_owner_index ON media (owner_id, sort_index)
       INCLUDE (id, width, height, duration_ms, owner_type, kind, placeholder) WHERE owner_id IS NOT NULL;
     CREATE INDEX ON media (uploader_id) WHERE owner_id IS NULL;

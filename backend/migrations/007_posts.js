@@ -10,7 +10,8 @@ function buildFeedIndexSql() {
       `CREATE INDEX ON posts (category, ${column}, id);`,
       ...GRID_CELL_SIZES.map(
         (size) =>
-          `CREATE INDEX ON posts (to_grid_cell(lat, lng, ${size}), ${column}, id, category);`,
+          `CREATE INDEX ON posts (to_grid_cell(lat, lng, ${size}), ${column}, id, category)
+           INCLUDE (lat, lng);`,
       ),
     ]),
     'CREATE INDEX ON posts USING gist (point(lng, lat), point);',
@@ -45,7 +46,7 @@ export async function up(knex) {
       created_at timestamptz(3) NOT NULL,
       UNIQUE (author_id, client_id),
       CHECK ((location_reveal_at IS NULL) = (location_reveal_instant IS NULL))
-    );
+    ) WITH (autovacuum_vacuum_insert_scale_factor = 0);
     CREATE INDEX ON posts (author_id, created_at, id);
     ${buildFeedIndexSql()}
 

@@ -50,6 +50,7 @@ export async function up(knex) {
     CREATE INDEX ON businesses USING gist (point(lng, lat), point, category) WHERE status = 'approved';
     CREATE INDEX ON businesses USING gist (point(lng, lat), point, category)
       WHERE status = 'approved' AND promotion_periods <> '{}';
+    CREATE INDEX ON businesses (popularity, id) WHERE status = 'approved';
     CREATE INDEX ON businesses (country_code, popularity, id) WHERE status = 'approved';
     CREATE INDEX ON businesses (status, created_at, id);
     CREATE INDEX ON businesses USING gin (search_grams) WITH (fastupdate = off);

@@ -1,7 +1,7 @@
 import mapValues from 'lodash-es/mapValues.js';
 import memoize from 'lodash-es/memoize.js';
 import { buildOpaqueBindingSql } from '../database/queries.js';
-import { buildCardColumnsSql, IS_LISTED_SQL, PROMOTION_JOIN_SQL } from './businessModel.js';
+import { buildCardColumnsSql, PROMOTION_JOIN_SQL, VISIBILITY_SQL } from './businessModel.js';
 import {
   buildChordSql,
   buildNearestSql,
@@ -9,19 +9,12 @@ import {
   getDistanceBindings,
 } from './fragments/distance.js';
 import { buildRowJsonTextSql } from './fragments/json.js';
-import {
-  buildAfterCursorSql,
-  buildCursorValueSql,
-  buildPageSql,
-  buildScannedOrIndexedPageSql,
-  queryPage,
-  ROW_LIMIT_SQL,
-} from './fragments/pagination.js';
+import { buildPageSql, queryPage, ROW_LIMIT_SQL } from './fragments/pagination.js';
+import { querySearchPage, SCAN_LIMIT_SQL } from './fragments/searchPlan.js';
 import { buildGramMatchSql, buildTextMatchSql, getSearchBindings } from './fragments/textSearch.js';
 
 const PROMOTION_RADIUS_KM = 5;
-const MAX_SCANNED_ROWS_PER_RESULT = 25;
-const SCAN_LIMIT_SQL = `${ROW_LIMIT_SQL} * ${MAX_SCANNED_ROWS_PER_RESULT}`;
+const MIN_COMMON_SHARE = 0.02;
 
 // `ranked_at` is the first page's instant, so a promotion that starts or ends later moves no store.
 const NEARBY_KEYSET = {
@@ -30,16 +23,10 @@ const NEARBY_KEYSET = {
 };
 const POPULAR_KEYSET = { direction: 'DESC', columns: { popularity: 'bigint', id: 'uuid' } };
 
-const RANKED_AT_SQL = buildCursorValueSql(NEARBY_KEYSET, 'ranked_at');
+const RANKED_AT_SQL = 'CAST(:cursor_ranked_at AS timestamptz)';
 // The first condition selects the partial index of stores with promotions.
 const IS_PROMOTED_NEARBY_SQL = `(promotion_periods <> '{}'
   AND promotion_periods @> ${RANKED_AT_SQL} AND ${buildWithinRadiusSql('point')})`;
-
-// Within one statement, a row's `ctid` finds it again without an index.
-const SELECT_BUSINESSES_SQL = 'SELECT ctid AS row_address, * FROM businesses';
-const ALL_BUSINESSES_SQL = `(${SELECT_BUSINESSES_SQL})`;
-// `OFFSET 0` keeps this scan on the n-gram index and off the sort's.
-const GRAM_MATCHES_SQL = `(${SELECT_BUSINESSES_SQL} WHERE ${buildGramMatchSql('businesses')} OFFSET 0)`;
 
 const LOCAL_TIME_SQL = '(CAST(:now AS timestamptz) AT TIME ZONE time_zone)';
 const SQL_BY_FILTER = {
@@ -50,102 +37,114 @@ const SQL_BY_FILTER = {
     + date_part('hour', ${LOCAL_TIME_SQL}) * 60 + date_part('minute', ${LOCAL_TIME_SQL}) AS integer)`,
 };
 
-// A list has `buildCandidatesSql(tableSql)`, which selects its stores with the keyset's columns, and
-// `buildFirstRowsSql(sourceSql, limitSql)`, which selects the first of them after the cursor.
-function defineTierList(tier, conditionSql) {
-  return {
-    keyset: NEARBY_KEYSET,
-    buildCandidatesSql: (tableSql) => `
-      SELECT *, ${RANKED_AT_SQL} AS ranked_at, ${tier} AS tier, ${buildChordSql('point')} AS chord
-      FROM ${tableSql} AS businesses WHERE status = 'approved' AND ${conditionSql}`,
-    buildFirstRowsSql: (sourceSql, limitSql) =>
-      buildNearestSql({ sourceSql, conditionSql: buildAfterCursorSql(NEARBY_KEYSET), limitSql }),
-  };
-}
+// Unlike a join, the subquery runs only for the rows that are read before the page is full.
+const IS_VISIBLE_SQL = `(SELECT ${VISIBILITY_SQL} FROM users AS owner WHERE owner.id = owner_id)`;
+const CHORD_COLUMN_SQL = `${buildChordSql('point')} AS chord`;
 
-function definePopularList({ countryCode }) {
-  return {
-    keyset: POPULAR_KEYSET,
-    buildCandidatesSql: (tableSql) => `SELECT * FROM ${tableSql} AS businesses
-      WHERE status = 'approved' AND ${countryCode ? 'country_code = :countryCode' : 'true'}`,
-    buildFirstRowsSql: (sourceSql, limitSql) => buildPageSql(POPULAR_KEYSET, sourceSql, limitSql),
-  };
-}
-
-const PROMOTED_TIER = defineTierList(0, IS_PROMOTED_NEARBY_SQL);
-const UNPROMOTED_TIER = defineTierList(1, `NOT ${IS_PROMOTED_NEARBY_SQL}`);
-
-/** Selects the sort keys of the first rows of `candidatesSql` that are listed and match `filters`. */
-function buildMatchPageSql(
-  list,
-  filters,
-  candidatesSql = list.buildCandidatesSql(ALL_BUSINESSES_SQL),
-) {
+/** Within one statement, a row's `ctid` finds it again without an index. */
+function buildCandidatesSql(filters, sortKeysSql, conditionSql) {
   const activeNames = Object.keys(SQL_BY_FILTER).filter((name) => filters[name]);
-  // Unlike a join, the subquery runs only for the rows that are read before the page is full.
-  const isListedSql = `(SELECT ${IS_LISTED_SQL} FROM users AS owner WHERE owner.id = owner_id)`;
-  return list.buildFirstRowsSql(
-    `SELECT row_address, ${Object.keys(list.keyset.columns)} FROM (${candidatesSql}) AS businesses
-     WHERE ${[...activeNames.map((name) => SQL_BY_FILTER[name]), isListedSql].join(' AND ')}`,
-    ROW_LIMIT_SQL,
-  );
+  const isMatchSql = activeNames.map((name) => SQL_BY_FILTER[name]).join(' AND ') || 'true';
+  return `SELECT ctid AS row_address, id, ${sortKeysSql}, owner_id, moderation_state,
+      ${isMatchSql} AS is_match
+    FROM businesses WHERE status = 'approved' AND ${conditionSql}`;
 }
 
-/** Like `buildMatchPageSql`, for a list that is too long to scan for a rare search term. */
-function buildSearchablePageSql(list, filters) {
-  if (!filters.query) return buildMatchPageSql(list, filters);
-  const scanSql = list.buildFirstRowsSql(
-    list.buildCandidatesSql(ALL_BUSINESSES_SQL),
-    SCAN_LIMIT_SQL,
-  );
-  return buildScannedOrIndexedPageSql(
-    buildMatchPageSql(list, filters, scanSql),
-    buildMatchPageSql(list, filters, list.buildCandidatesSql(GRAM_MATCHES_SQL)),
-  );
+function buildVisibleMatchesSql(candidatesSql) {
+  return `SELECT * FROM (${candidatesSql}) AS businesses WHERE is_match AND ${IS_VISIBLE_SQL}`;
 }
 
-function buildCardsSql(sortKeysSql, chordSql) {
-  const cardSql = `SELECT ${buildCardColumnsSql(chordSql)}
-    FROM businesses ${PROMOTION_JOIN_SQL} WHERE businesses.ctid = row_address`;
-  return `SELECT *, ${buildRowJsonTextSql(cardSql)} AS json FROM (${sortKeysSql}) AS sort_keys`;
+/** `OFFSET 0` keeps this scan on the n-gram index and off the sort's. */
+function buildIndexedMatchesSql(keyset, candidatesSql) {
+  const gramMatchesSql = `${candidatesSql} AND ${buildGramMatchSql('businesses')} OFFSET 0`;
+  return buildVisibleMatchesSql(buildPageSql(keyset, gramMatchesSql, 'ALL'));
 }
 
-function buildNearbySql(filters) {
-  const tiersSql = `WITH promoted AS (${buildMatchPageSql(PROMOTED_TIER, filters)})
+function buildTierPageSql(filters, { tier, conditionSql, hasScanLimit }) {
+  const isAfterCursorSql = `(${tier}, chord, id) > (CAST(:cursor_tier AS bigint), :cursor_chord, :cursor_id)`;
+  const buildNextRowsSql = (sourceSql, limitSql) =>
+    buildNearestSql({ sourceSql, conditionSql: isAfterCursorSql, limitSql });
+  const candidatesSql = buildCandidatesSql(filters, CHORD_COLUMN_SQL, conditionSql);
+  const scanSql = hasScanLimit ? buildNextRowsSql(candidatesSql, SCAN_LIMIT_SQL) : candidatesSql;
+  return `SELECT row_address, ${RANKED_AT_SQL} AS ranked_at, ${tier} AS tier, chord, id
+    FROM (${buildNextRowsSql(buildVisibleMatchesSql(scanSql), ROW_LIMIT_SQL)}) AS nearest`;
+}
+
+function buildNearbyKeysSql(filters) {
+  if (filters.usesGramIndex) {
+    const sortKeysSql = `${RANKED_AT_SQL} AS ranked_at,
+      CASE WHEN ${IS_PROMOTED_NEARBY_SQL} THEN 0 ELSE 1 END AS tier, ${CHORD_COLUMN_SQL}`;
+    return buildIndexedMatchesSql(NEARBY_KEYSET, buildCandidatesSql(filters, sortKeysSql, 'true'));
+  }
+  const promotedSql = buildTierPageSql(filters, { tier: 0, conditionSql: IS_PROMOTED_NEARBY_SQL });
+  const unpromotedSql = buildTierPageSql(filters, {
+    tier: 1,
+    conditionSql: `NOT ${IS_PROMOTED_NEARBY_SQL}`,
+    hasScanLimit: filters.query,
+  });
+  return `WITH promoted AS (${promotedSql})
     SELECT * FROM promoted
     UNION ALL
-    SELECT * FROM (${buildSearchablePageSql(UNPROMOTED_TIER, filters)}) AS unpromoted
-    WHERE (SELECT count(*) < :rowLimit FROM promoted)`;
-  return buildCardsSql(buildPageSql(NEARBY_KEYSET, tiersSql), 'chord');
+    ${unpromotedSql} WHERE (SELECT count(*) < :rowLimit FROM promoted)`;
 }
 
-function buildPopularSql(filters) {
-  return buildCardsSql(buildSearchablePageSql(definePopularList(filters), filters));
+function buildPopularKeysSql(filters) {
+  const conditionSql = filters.countryCode ? 'country_code = :countryCode' : 'true';
+  const candidatesSql = buildCandidatesSql(filters, 'popularity', conditionSql);
+  if (filters.usesGramIndex) return buildIndexedMatchesSql(POPULAR_KEYSET, candidatesSql);
+  return buildVisibleMatchesSql(
+    filters.query ? buildPageSql(POPULAR_KEYSET, candidatesSql, SCAN_LIMIT_SQL) : candidatesSql,
+  );
 }
 
-const getNearbySql = memoize(buildNearbySql, JSON.stringify);
-const getPopularSql = memoize(buildPopularSql, JSON.stringify);
+function defineList(keyset, buildKeysSql, chordSql) {
+  const cardSql = buildRowJsonTextSql(`SELECT ${buildCardColumnsSql(chordSql)}
+    FROM businesses ${PROMOTION_JOIN_SQL} WHERE businesses.ctid = row_address`);
+  const buildSql = (filters) => `SELECT ${Object.keys(keyset.columns)}, ${cardSql} AS json
+    FROM (${buildKeysSql(filters)}) AS sort_keys`;
+  return { keyset, getSql: memoize(buildSql, JSON.stringify) };
+}
+
+const NEARBY_LIST = defineList(NEARBY_KEYSET, buildNearbyKeysSql, 'chord');
+const POPULAR_LIST = defineList(POPULAR_KEYSET, buildPopularKeysSql);
 
 /** The SQL text depends only on which filters are set. Their values are bindings. */
-function queryCardPage(database, keyset, getSql, options) {
-  const { category, service, query, openNow, countryCode } = options;
-  const filters = mapValues({ category, service, query, openNow, countryCode }, Boolean);
-  return queryPage(database, keyset, getSql(filters), {
-    ...options,
-    ...(query && getSearchBindings(query)),
-  });
+function queryCardPage(database, { keyset, getSql }, options) {
+  const { category, service, query, openNow, countryCode, usesGramIndex } = options;
+  const filters = { category, service, query, openNow, countryCode, usesGramIndex };
+  return queryPage(database, keyset, getSql(mapValues(filters, Boolean)), options);
+}
+
+function listCards(context, list, options) {
+  if (!options.query) return queryCardPage(context.database, list, options);
+  const queryMatchPage = (plan) =>
+    queryCardPage(
+      context.database,
+      list,
+      Object.assign(plan, options, getSearchBindings(options.query)),
+    );
+  const search = {
+    sampleKey: 'businesses',
+    // Ids are random.
+    sampleSql: 'businesses ORDER BY id',
+    minCommonShare: MIN_COMMON_SHARE,
+    queryScannedPage: (scanLimit) => queryMatchPage({ scanLimit }),
+    queryIndexedPage: () => queryMatchPage({ usesGramIndex: true }),
+  };
+  return querySearchPage(context, search, options);
 }
 
 /** Lists the stores promoted within 5 km, then all others, each tier nearest first. */
-export function listNearbyBusinesses(database, options) {
-  return queryCardPage(database, NEARBY_KEYSET, getNearbySql, {
+export function listNearbyBusinesses(context, options) {
+  const { lat, lng, now } = options;
+  return listCards(context, NEARBY_LIST, {
+    firstPageKey: [now, -1],
     ...options,
-    ...getDistanceBindings({ ...options, radiusKm: PROMOTION_RADIUS_KM }),
-    firstPageKey: [options.now, -1],
+    ...getDistanceBindings({ lat, lng, radiusKm: PROMOTION_RADIUS_KM }),
   });
 }
 
 /** Lists the most popular stores of `countryCode`, or of all countries without one. */
-export function listPopularBusinesses(database, options) {
-  return queryCardPage(database, POPULAR_KEYSET, getPopularSql, options);
+export function listPopularBusinesses(context, options) {
+  return listCards(context, POPULAR_LIST, options);
 }

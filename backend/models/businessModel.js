@@ -7,11 +7,11 @@ import { buildVisibilitySql } from './fragments/visibility.js';
 import { buildFirstMediaSql } from './mediaModel.js';
 import { buildUserSummarySql } from './userModel.js';
 
-const VISIBILITY_SQL = buildVisibilitySql({ author: 'owner', content: 'businesses' });
+export const VISIBILITY_SQL = buildVisibilitySql({ author: 'owner', content: 'businesses' });
 const IS_LISTED_OR_OWN_SQL = `${VISIBILITY_SQL} AND (businesses.status = 'approved' OR owner.id = :viewerId)`;
 
 const BUSINESSES_SQL = 'businesses JOIN users AS owner ON owner.id = businesses.owner_id';
-export const IS_LISTED_SQL = `(businesses.status = 'approved' AND ${VISIBILITY_SQL})`;
+const IS_LISTED_SQL = `(businesses.status = 'approved' AND ${VISIBILITY_SQL})`;
 export const BUSINESS_PHOTO_SQL = buildFirstMediaSql('business', 'businesses.id');
 
 /** Joins a store's current `promotion`, if it has one. It needs the binding `:now`. */

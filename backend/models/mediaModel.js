@@ -21,7 +21,7 @@ export function buildFirstMediaSql(ownerType, ownerIdSql) {
 /** Returns the one-row relation `media_list` with the `items`, `ids` and `has_video` of an owner. */
 export function buildMediaListSql(ownerType, ownerIdSql) {
   return `(
-    SELECT coalesce(json_agg(media), '[]') AS items, coalesce(json_agg(id), '[]') AS ids,
+    SELECT coalesce(array_agg(media), '{}') AS items, coalesce(array_agg(id), '{}') AS ids,
       bool_or(kind = 'video') AS has_video
     FROM (${buildOwnerMediaSql(ownerType, ownerIdSql)}) AS media
   ) AS media_list`;

@@ -1,4 +1,4 @@
-// Each page of the feed is one statement whose cost does not depend on the total number of posts.
+// The cost of a page of the feed does not depend on the total number of posts.
 // docs/performance.md explains the query for an area.
 import { getBoundingBox } from '@majung/common/rules/geo.js';
 import { POST_CATEGORIES } from '@majung/common/schemas/postSchemas.js';
@@ -13,7 +13,6 @@ import {
 import {
   buildAfterCursorSql,
   buildPageSql,
-  buildScannedOrIndexedPageSql,
   NEWEST_FIRST,
   queryPage,
   ROW_LIMIT_SQL,
@@ -56,12 +55,14 @@ function findCellSize({ south, north, west, east }) {
 }
 
 /**
- * Selects a superset of the circle's posts in sort order: those of the grid cells under the corners
- * of its bounding box, merged from one index scan each. Without a `cellSize`, it selects all posts.
+ * Selects the keys and positions of a superset of the circle's posts, in sort order: those of the grid
+ * cells under the corners of its bounding box, merged from one index scan each. Without a `cellSize`,
+ * it selects all posts.
  */
 function buildSurroundingPostsSql({ keyset, categorySql, cellSize }) {
+  const selectSql = `SELECT ${Object.keys(keyset.columns)}, lat, lng FROM posts`;
   const buildScanSql = (areaSql) =>
-    buildPageSql(keyset, `SELECT * FROM posts WHERE ${areaSql} AND ${categorySql}`, SCAN_LIMIT_SQL);
+    buildPageSql(keyset, `${selectSql} WHERE ${areaSql} AND ${categorySql}`, SCAN_LIMIT_SQL);
   if (!cellSize) return buildScanSql('true');
 
   const cellSql = `to_grid_cell(lat, lng, ${cellSize})`;
@@ -77,48 +78,60 @@ function buildSurroundingPostsSql({ keyset, categorySql, cellSize }) {
     ${buildPageSql(keyset, `(${cellScans.join(') UNION ALL (')})`, SCAN_LIMIT_SQL)}`;
 }
 
-function buildAreaPageSql(options) {
-  const { keyset, categorySql } = options;
-  const isInAreaSql = `${buildWithinRadiusSql('posts.point')} AND ${IS_LOCATION_REVEALED_SQL}`;
-  const scannedPostsSql = `(SELECT * FROM (${buildSurroundingPostsSql(options)}) AS posts WHERE ${isInAreaSql})`;
-  // `OFFSET 0` keeps this scan on the GiST index and off the sort's.
-  const indexedPostsSql = `(SELECT * FROM posts WHERE ${categorySql} AND ${isInAreaSql} OFFSET 0)`;
-  return buildScannedOrIndexedPageSql(
-    buildPageSql(keyset, buildVisibleRowsSql(scannedPostsSql)),
-    buildPageSql(keyset, buildVisibleRowsSql(indexedPostsSql)),
-  );
+const IS_IN_AREA_SQL = `${buildWithinRadiusSql('posts.point')} AND ${IS_LOCATION_REVEALED_SQL}`;
+
+/** Reads the table only for the index entries within the bounding box. */
+function buildScannedAreaSql(options) {
+  const isInBoxSql = 'lat BETWEEN :south AND :north AND lng BETWEEN :west AND :east';
+  const keyColumns = Object.keys(options.keyset.columns);
+  return `SELECT * FROM (
+        SELECT ${keyColumns} FROM (${buildSurroundingPostsSql(options)}) AS entry
+        WHERE ${options.cellSize ? isInBoxSql : 'true'}
+      ) AS candidate JOIN LATERAL (
+        SELECT * FROM posts WHERE id = candidate.id OFFSET 0
+      ) AS posts USING (${keyColumns})
+      WHERE ${IS_IN_AREA_SQL}`;
 }
 
-function buildFeedSql({ sort, category, hasOrigin, hasRadius, cellSize }) {
+/** `OFFSET 0` keeps this scan on the GiST index and off the sort's. */
+function buildWholeAreaSql(options) {
+  const postsSql = `SELECT * FROM posts WHERE ${options.categorySql} AND ${IS_IN_AREA_SQL} OFFSET 0`;
+  return buildPageSql(options.keyset, postsSql, 'ALL');
+}
+
+function buildPostsSql(options) {
+  if (!options.hasRadius) return `SELECT * FROM posts WHERE ${options.categorySql}`;
+  return options.readsWholeArea ? buildWholeAreaSql(options) : buildScannedAreaSql(options);
+}
+
+function buildFeedSql({ sort, category, hasOrigin, ...areaOptions }) {
   const categorySql = category ? `posts.category = ${LITERAL_BY_CATEGORY[category]}` : 'true';
-  const options = { keyset: KEYSET_BY_SORT[sort], categorySql, hasRadius, cellSize };
+  const options = { keyset: KEYSET_BY_SORT[sort], categorySql, ...areaOptions };
   if (sort === 'distance') return buildNearestFeedSql(options);
 
-  const postsSql = hasRadius
-    ? buildAreaPageSql(options)
-    : buildVisibleRowsSql(`(SELECT * FROM posts WHERE ${categorySql})`);
   const jsonSql = buildPostJsonSql(hasOrigin && buildChordSql('posts.point'));
-  return `SELECT ${Object.keys(options.keyset.columns)}, ${jsonSql} AS json FROM (${postsSql}) AS posts`;
+  return `SELECT ${Object.keys(options.keyset.columns)}, ${jsonSql} AS json
+    FROM (${buildVisibleRowsSql(`(${buildPostsSql(options)})`)}) AS posts`;
 }
 
 const getFeedSql = memoize(buildFeedSql, JSON.stringify);
 
-/** `options` is a parsed `feedQuerySchema` with `viewerId` and `now`. */
-export function listFeedPosts(database, options) {
+function queryFeedPage(database, options, { readsWholeArea }) {
   const { sort, category, radiusKm } = options;
   const hasOrigin = options.lat !== undefined;
   const hasRadius = radiusKm !== undefined;
   const box = hasRadius ? getBoundingBox(options) : null;
-  const feedSql = getFeedSql({
-    sort,
-    category,
-    hasOrigin,
-    hasRadius,
-    cellSize: box && findCellSize(box),
-  });
-  return queryPage(database, KEYSET_BY_SORT[sort], feedSql, {
-    ...options,
-    ...box,
-    ...getDistanceBindings(options),
-  });
+  const cellSize = box && findCellSize(box);
+  const feedSql = getFeedSql({ sort, category, hasOrigin, hasRadius, cellSize, readsWholeArea });
+  const bindings = Object.assign(getDistanceBindings(options), box, options);
+  return queryPage(database, KEYSET_BY_SORT[sort], feedSql, bindings);
+}
+
+/** `options` is a parsed `feedQuerySchema` with `viewerId` and `now`. */
+export async function listFeedPosts(database, options) {
+  const page = await queryFeedPage(database, options, { readsWholeArea: false });
+  const isScanBounded = options.radiusKm !== undefined && options.sort !== 'distance';
+  if (page.nextCursor || !isScanBounded) return page;
+  // A bounded scan fills the page of a busy area, so this one has few posts.
+  return queryFeedPage(database, options, { readsWholeArea: true });
 }

@@ -4,7 +4,7 @@ const toRadians = (degrees) => (degrees * Math.PI) / 180;
 const toDegrees = (radians) => (radians * 180) / Math.PI;
 
 /** Returns `[x, y, z]` on the unit sphere, the form in which the database indexes positions. */
-function toUnitVector({ lat, lng }) {
+export function toUnitVector({ lat, lng }) {
   const parallelRadius = Math.cos(toRadians(lat));
   return [
     parallelRadius * Math.cos(toRadians(lng)),

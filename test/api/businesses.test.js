@@ -82,6 +82,11 @@ test('an edit keeps the fields that it omits', async () => {
   assert.deepEqual(body, { ...business, status: 'approved', isPaused: true });
 });
 
+test("an omitted delivery fee is zero with the currency's decimals", async () => {
+  const { business } = await createStore(server, { deliveryFee: undefined });
+  assert.equal(business.deliveryFee, '0.00');
+});
+
 test('the currency of a store with a menu cannot change', async () => {
   const { owner, business } = await createStore(server);
   const { body } = await owner.patch(`/businesses/${business.id}`).send({ currency: 'USD' });

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 import { buildListingSearchColumns } from '@majung/backend/models/fragments/listingGrams.js';
+import { SAMPLE_SIZE } from '@majung/backend/models/fragments/searchPlan.js';
 import { BANGKOK_CITY_ID } from '../support/countryFixtures.js';
 import { buildListingBody, createListing } from '../support/listingFixtures.js';
 import { fetchAllPages } from '../support/pagedLists.js';
@@ -18,6 +19,7 @@ const QUERIES_BY_TITLE = {
 
 const server = await setUpTestServer();
 beforeEach(async () => {
+  server.context.searchSampleCache.clear();
   await server.database('listings').delete();
   await server.database('rateObservations').delete();
 });
@@ -48,7 +50,7 @@ async function insertLatestListings(titles) {
 }
 
 /** Fills a search's sample with other listings, so that the search uses the n-gram index. */
-const insertUnrelatedListings = () => insertLatestListings(Array(100).fill('침대'));
+const insertUnrelatedListings = () => insertLatestListings(Array(SAMPLE_SIZE).fill('침대'));
 
 async function fetchTitles(query) {
   const pages = await fetchAllPages(server.guest, '/listings', { limit: 2, ...query });
@@ -111,14 +113,38 @@ test('a search stays within the section, country and city', async () => {
 
 test('paging lists each match once where a term turns from common to rare', async () => {
   const titles = Array.from(
-    { length: 600 },
-    (_, index) => `${index < 7 || index % 140 === 0 ? '소파' : '침대'} ${index}`,
+    { length: SAMPLE_SIZE },
+    (_, index) => `${index < 7 || index > 997 ? '소파' : '침대'} ${index}`,
   );
   await insertLatestListings(titles);
   assert.deepEqual(
-    await fetchTitles({ query: '소파', limit: 2 }),
+    await fetchTitles({ query: '소파', limit: 1 }),
     titles.filter((title) => title.includes('소파')),
   );
+});
+
+test('a search finds a listing that is newer than its sample', async () => {
+  await insertUnrelatedListings();
+  await fetchTitles({ query: '소파' });
+  await createListings({ 소파: {} });
+  assert.deepEqual(await fetchTitles({ query: '소파' }), ['소파']);
+});
+
+test("a rare term's matches are filtered and sorted by price", async () => {
+  await createListings({
+    'Sofa 30': { price: '30' },
+    'Sofa 10': { price: '10' },
+    'Sofa 20': { price: '20' },
+  });
+  await insertUnrelatedListings();
+  const query = {
+    query: 'sofa',
+    type: 'secondHand',
+    countryCode: 'TH',
+    sort: 'lowestPrice',
+    priceMax: 25,
+  };
+  assert.deepEqual(await fetchTitles(query), ['Sofa 10', 'Sofa 20']);
 });
 
 test('choice and range filters combine', async () => {

@@ -157,6 +157,16 @@ test('a Travel Info listing counts its comments', async () => {
   assert.equal((await server.guest.get(path)).body.commentCount, 1);
 });
 
+test('a listing counts each chat with a message once', async () => {
+  const { reader, listing, path } = await setUpListing();
+  await openThread(await server.createUser(), listing);
+  const thread = await openThread(reader, listing);
+  const client = await connectSocket(server, reader);
+  await client.submitMessage({ threadId: thread.id, text: 'Is it available?' });
+  await client.submitMessage({ threadId: thread.id, text: 'I can come today' });
+  assert.equal((await server.guest.get(path)).body.chatCount, 1);
+});
+
 test('the other sections take no comments', async () => {
   const { reader, listing } = await setUpListing({ type: 'usedCar' });
   await postComment(reader, listing).expect(404);

@@ -134,7 +134,7 @@ test('an owner lists its media in the order last attached', async () => {
   const [first, second] = [await uploadPhoto(server, user), await uploadPhoto(server, user)];
   await attachToUser(user, [first, second]);
   await attachToUser(user, [second, first]);
-  const sql = `SELECT items AS media FROM ${buildMediaListSql('user', ':id')}`;
+  const sql = `SELECT to_json(items) AS media FROM ${buildMediaListSql('user', ':id')}`;
   const { media } = await queryRow(server.database, sql, { id: user.id });
   assert.deepEqual(
     media.map(({ id }) => id),

@@ -20,6 +20,29 @@ test('a post keeps the order of its photos', async () => {
   assert.deepEqual((await publishPost(server, author, { mediaIds })).mediaIds, mediaIds);
 });
 
+test("a post's media has the addresses of its upload", async () => {
+  const author = await server.createUser();
+  const { id } = await uploadPhoto(server, author);
+  const [{ url, thumbnailUrl }] = (await publishPost(server, author, { mediaIds: [id] })).media;
+  assert.deepEqual(
+    [url, thumbnailUrl],
+    [`${server.url}/media/${id}/file`, `${server.url}/media/${id}/thumbnail`],
+  );
+});
+
+test('a list returns a caption with JSON syntax as text', async () => {
+  const caption = '"}],"nextCursor":"\\\n😀';
+  const { author } = await setUpPost({ caption });
+  const { body } = await author.get(`/users/${author.id}/posts`);
+  assert.equal(body.items[0].caption, caption);
+});
+
+test("a feed with a position has each post's distance", async () => {
+  const { reader, post } = await setUpPost({ lat: -40, lng: 20 });
+  const { body } = await reader.get('/posts?sort=latest&lat=-41&lng=20&limit=100');
+  assert.equal(body.items.find(({ id }) => id === post.id).distanceKm.toFixed(1), '111.2');
+});
+
 test('concurrent requests with one clientId create one post', async () => {
   const author = await server.createUser();
   const body = await buildPostBody(server, author);

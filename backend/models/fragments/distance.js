@@ -1,16 +1,15 @@
 // A position is indexed as a `cube` point on the unit sphere, made by the SQL function
 // `to_unit_point(lat, lng)`. The distance between two points is a chord length.
-import { convertKmToChord, EARTH_RADIUS_KM } from '@majung/common/rules/geo.js';
+import { convertKmToChord, EARTH_RADIUS_KM, toUnitVector } from '@majung/common/rules/geo.js';
 
-// As subqueries, these are computed once for a statement and not once for each row.
-const ORIGIN_SQL = '(SELECT to_unit_point(:originLat, :originLng))';
+const ORIGIN_SQL = 'CAST(:origin AS cube)';
+// As a subquery, this is computed once for a statement and not once for each row.
 const BOUNDING_BOX_SQL = `(SELECT cube_enlarge(${ORIGIN_SQL}, :radiusChord, 3))`;
 
 /** Returns the bindings for the fragments in this file. */
 export function getDistanceBindings({ lat, lng, radiusKm }) {
   return {
-    originLat: lat ?? null,
-    originLng: lng ?? null,
+    origin: lat === undefined ? null : toUnitVector({ lat, lng }).join(),
     radiusChord: radiusKm === undefined ? null : convertKmToChord(radiusKm),
   };
 }

@@ -3,6 +3,7 @@
 import { LISTING_TYPES } from '@majung/common/content/listingSections.js';
 import { DESTINATION_COUNTRY_CODES } from '@majung/common/rules/countryNames.js';
 import { listListingTexts } from '@majung/common/rules/listings.js';
+import { computeSearchSignature } from './searchSignature.js';
 import { buildSearchColumns } from './textSearch.js';
 
 const OTHER_COUNTRY_CODE = 'ZZ';
@@ -15,7 +16,11 @@ function getGramPrefix(type, countryCode) {
 export function buildListingSearchColumns(listing) {
   const { searchText, searchGrams } = buildSearchColumns(listListingTexts(listing));
   const prefix = getGramPrefix(listing.type, listing.countryCode);
-  return { searchText, searchGrams: searchGrams.map((gram) => prefix + gram) };
+  return {
+    searchText,
+    searchGrams: searchGrams.map((gram) => prefix + gram),
+    searchSignature: computeSearchSignature(searchGrams),
+  };
 }
 
 /** Returns the prefixes that a search has to read. `type` and `countryCode` are optional. */

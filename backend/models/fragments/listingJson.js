@@ -8,19 +8,13 @@ const FAVORITES_SQL = `(
   FROM listing_favorites WHERE listing_id = listings.id
 ) AS favorites`;
 
-const CHAT_COUNT_SQL = `(
-  SELECT count(*) FROM threads
-  WHERE subject_type = 'listing' AND subject_id = listings.id
-    AND NOT is_group AND last_sequence_number > 0
-)`;
-
 function buildSharedFieldsSql(typeSql) {
   return `SELECT listings.id, listings.author_id AS "authorId", listings.author, listings.type,
       listings.status, listings.title, listings.body, listings.country_code AS "countryCode",
       listings.city_id AS "cityId", listings.neighborhood, CAST(listings.price AS text) AS price,
       listings.currency, ${buildIsoInstantSql('listings.starts_at')} AS "startsAt",
       favorites.count AS "favoriteCount", favorites.includes_viewer AS "isFavorite",
-      ${CHAT_COUNT_SQL} AS "chatCount",
+      listings.chat_count AS "chatCount",
       CASE ${typeSql} WHEN 'travelInfo' THEN ${buildCommentCountSql('listings.id')} ELSE 0 END
         AS "commentCount",
       listings.moderation_state AS "moderationState",

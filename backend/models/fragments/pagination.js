@@ -4,8 +4,10 @@ import { ApiError } from '@majung/common/ApiError.js';
 import { idSchema } from '@majung/common/schemas/primitives.js';
 import camelCase from 'lodash-es/camelCase.js';
 import memoize from 'lodash-es/memoize.js';
+import pg from 'pg';
 import { z } from 'zod';
 import { buildOpaqueBindingSql, queryRows } from '../../database/queries.js';
+import { convertToIsoInstant } from './json.js';
 
 // The first page starts after the `ASC` or `DESC` value of the first column's type.
 const COLUMN_TYPES = {
@@ -34,7 +36,7 @@ export function createTimeKeyset(timeColumn, direction = 'DESC') {
 export const NEWEST_FIRST = createTimeKeyset('created_at');
 export const OLDEST_FIRST = createTimeKeyset('created_at', 'ASC');
 
-export function buildCursorValueSql({ columns }, column) {
+function buildCursorValueSql({ columns }, column) {
   return buildOpaqueBindingSql(`cursor_${column}`, columns[column]);
 }
 
@@ -49,23 +51,6 @@ export function buildPageSql(keyset, sourceSql, limitSql = ROW_LIMIT_SQL) {
   const sortTerms = Object.keys(keyset.columns).map((column) => `${column} ${keyset.direction}`);
   return `SELECT * FROM (${sourceSql}) AS source
     WHERE ${buildAfterCursorSql(keyset)} ORDER BY ${sortTerms} LIMIT ${limitSql}`;
-}
-
-/**
- * For a condition that the sort's index cannot serve. `scannedPageSql` filters a bounded scan in sort
- * order, which fills the page if matches are common. Otherwise they are rare, and `indexedPageSql`
- * reads all of them from the condition's own index, unless the scan has already covered every row.
- */
-export function buildScannedOrIndexedPageSql(
-  scannedPageSql,
-  indexedPageSql,
-  isScanExhaustiveSql = 'false',
-) {
-  const isScanSufficientSql = `(SELECT count(*) >= :rowLimit OR ${isScanExhaustiveSql} FROM scanned_page)`;
-  return `WITH scanned_page AS (${scannedPageSql})
-    SELECT * FROM scanned_page WHERE ${isScanSufficientSql}
-    UNION ALL
-    SELECT * FROM (${indexedPageSql}) AS indexed_page WHERE NOT ${isScanSufficientSql}`;
 }
 
 function encodeCursor({ columns }, row) {
@@ -102,9 +87,13 @@ const getPageSqlBuilder = memoize(
   JSON.stringify,
 );
 
+// A page's instants are only sent on, so they do not become Dates.
+const PAGE_TYPES = new pg.TypeOverrides();
+PAGE_TYPES.setTypeParser(pg.types.builtins.TIMESTAMPTZ, convertToIsoInstant);
+
 async function queryPageRows(database, keyset, source, bindings) {
   if (typeof source === 'string')
-    return queryRows(database, getPageSqlBuilder(keyset)(source), bindings);
+    return queryRows(database, getPageSqlBuilder(keyset)(source), bindings, PAGE_TYPES);
   const { rows } = await database.raw(buildPageSql(keyset, ':source'), { ...bindings, source });
   return rows;
 }

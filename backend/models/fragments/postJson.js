@@ -10,6 +10,12 @@ function buildLocationFieldSql(valueSql) {
   return `CASE WHEN ${IS_LOCATION_REVEALED_SQL} OR posts.author_id = :viewerId THEN ${valueSql} END`;
 }
 
+/** With `=`, the planner can prefer the index on `post_id` and read all of a post's reactions. */
+function buildHasReactionSql(table) {
+  return `(SELECT true FROM ${table}
+    WHERE user_id = :viewerId AND post_id BETWEEN posts.id AND posts.id) IS TRUE`;
+}
+
 /**
  * Returns SQL for the response text of a row of `posts`, a relation made by `buildVisibleRowsSql`.
  * Every post in a response comes from here. Other statuses belong to the app's upload queue.
@@ -27,10 +33,8 @@ export function buildPostJsonSql(chordSql) {
       NOT ${IS_LOCATION_REVEALED_SQL} AS "isLocationHidden",
       posts.like_count AS "likeCount",
       ${buildCommentCountSql('posts.id')} AS "commentCount",
-      (SELECT true FROM post_likes WHERE post_id = posts.id AND user_id = :viewerId) IS TRUE
-        AS "isLiked",
-      (SELECT true FROM post_saves WHERE post_id = posts.id AND user_id = :viewerId) IS TRUE
-        AS "isSaved",
+      ${buildHasReactionSql('post_likes')} AS "isLiked",
+      ${buildHasReactionSql('post_saves')} AS "isSaved",
       'published' AS status, posts.moderation_state AS "moderationState",
       ${buildIsoInstantSql('posts.created_at')} AS "createdAt"
     FROM ${buildMediaListSql('post', 'posts.id')}`);

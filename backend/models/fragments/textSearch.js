@@ -32,11 +32,20 @@ export function buildSearchColumns(texts) {
   return { searchText: normalizedTexts.join(' '), searchGrams: [...new Set(grams)] };
 }
 
-/** Returns the bindings for the conditions below. Every word of `query` must occur, in any order. */
-export function getSearchBindings(query) {
+export function listSearchWords(query) {
   const words = query.split(/\s+/).map(normalizeSearchText).filter(Boolean);
   // A query of only punctuation is searched as typed, and so matches nothing.
-  const searchWords = words.length > 0 ? words : [query];
+  return words.length > 0 ? words : [query];
+}
+
+/** Returns every n-gram that a row has if it matches `query`. */
+export function listRequiredGrams(query) {
+  return listSearchWords(query).flatMap(listIndexedGrams);
+}
+
+/** Returns the bindings for the conditions below. Every word of `query` must occur, in any order. */
+export function getSearchBindings(query) {
+  const searchWords = listSearchWords(query);
   return {
     searchPatterns: searchWords.map((word) => `%${word.replace(/[%_\\]/g, '\\$&')}%`),
     searchGrams: [...new Set(searchWords.flatMap(listQueryGrams))],
