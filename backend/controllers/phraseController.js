@@ -1,19 +1,23 @@
 import { requireRecord } from '@majung/common/ApiError.js';
 import { convertChordToKm } from '@majung/common/rules/geo.js';
 import { roundToArea } from '@majung/common/rules/language/areas.js';
+import { mergeJsonObjects } from '../models/fragments/json.js';
 import { listUsedPhrases } from '../models/phraseUseModel.js';
 import { findAudioClip, findTranslation, insertAudioClip } from '../models/translationModel.js';
 import {
   findPhrasebookPhrase,
+  getAudioUrl,
   getSpeechText,
   getTranslationId,
   isTranslationId,
-  serializePhrase,
 } from '../services/phraseService.js';
 import { consumeRequestRateLimit } from '../services/rateLimitService.js';
 import { computeKeyedHash } from '../utils/computeKeyedHash.js';
+import { memoizeByIdentity } from '../utils/memoizeByIdentity.js';
 
 const SYNTHESIS_LIMIT = { name: 'speechSyntheses', maxCount: 150, windowSeconds: 600 };
+
+const getPhraseJson = memoizeByIdentity(JSON.stringify);
 
 export async function listNearbyPhrases({ query }, { database, config, clock }) {
   const { items: rows, nextCursor } = await listUsedPhrases(database, {
@@ -26,7 +30,8 @@ export async function listNearbyPhrases({ query }, { database, config, clock }) 
     // A count outlives a phrase that was removed from the phrasebook.
     if (!phrase) return [];
     const distanceKm = chord === null ? null : Math.round(convertChordToKm(chord));
-    return Object.assign(serializePhrase(config, phrase), { useCount, distanceKm });
+    const listFields = { audioUrl: getAudioUrl(config, phrase), useCount, distanceKm };
+    return { json: mergeJsonObjects(getPhraseJson(phrase), JSON.stringify(listFields)) };
   });
   return { items, nextCursor };
 }

@@ -1,6 +1,8 @@
 export async function up(knex) {
   await knex.raw(`
     CREATE EXTENSION IF NOT EXISTS cube;
+    -- Lets a GiST index hold plain columns, such as a store's category.
+    CREATE EXTENSION IF NOT EXISTS btree_gist;
 
     -- A GiST index on such a point starts with point(lng, lat), which no query uses. The first column
     -- decides how pages split, and cube's own splits overlap so much that a search reads six times more.

@@ -1,6 +1,7 @@
+// Many rows share an area's center. For those, two plain columns split pages better than point(lng, lat).
 const AREA_INDEXES_SQL = ['ko', 'en', 'th', 'lo', 'vi']
   .map(
-    (language) => `CREATE INDEX ON phrase_areas USING gist (point(lng, lat), point)
+    (language) => `CREATE INDEX ON phrase_areas USING gist (lat, lng, point)
       WHERE is_listed AND target_lang = '${language}';`,
   )
   .join('\n');

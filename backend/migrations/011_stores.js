@@ -1,8 +1,5 @@
 export async function up(knex) {
   await knex.raw(`
-    -- Lets the nearest-first indexes filter by category.
-    CREATE EXTENSION IF NOT EXISTS btree_gist;
-
     -- Every order updates its business. Free space keeps that update from writing index entries.
     CREATE TABLE businesses (
       id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

@@ -8,6 +8,7 @@ import {
 } from '../controllers/studyController.js';
 import { translateText } from '../controllers/translationController.js';
 import { sendAudio } from '../utils/sendAudio.js';
+import { sendJsonTextPage } from '../utils/sendJson.js';
 
 // The translation and audio controllers limit the rate of their costly paths themselves.
 export default [
@@ -24,6 +25,7 @@ export default [
     access: 'guest',
     query: schemas.nearbyPhrasesQuerySchema,
     controller: listNearbyPhrases,
+    send: sendJsonTextPage,
   },
   {
     method: 'get',

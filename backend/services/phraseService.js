@@ -44,8 +44,11 @@ export function getSpeechText({ targetLang, translatedText, phonetic }) {
   return ROMANIZED_LANGUAGES.includes(targetLang) ? phonetic : translatedText;
 }
 
+export function getAudioUrl(config, phrase) {
+  return getSpeechText(phrase) ? config.publicUrl + buildAudioPath(phrase) : null;
+}
+
 /** Returns a copy of `phrase` with its `audioUrl`. */
 export function serializePhrase(config, phrase) {
-  const audioUrl = getSpeechText(phrase) ? config.publicUrl + buildAudioPath(phrase) : null;
-  return Object.assign({}, phrase, { audioUrl });
+  return Object.assign({}, phrase, { audioUrl: getAudioUrl(config, phrase) });
 }
