@@ -35,7 +35,7 @@ export async function up(knex) {
       ALTER search_text SET STORAGE MAIN, ALTER search_signature SET STORAGE MAIN,
       ALTER search_grams SET STORAGE EXTERNAL;
 
-    -- The expressions are those of models/listingListModel.js.
+    -- The expressions are those of models/fragments/listingScope.js.
     CREATE INDEX ON listings (author_id, created_at, id);
     CREATE INDEX ON listings (type, country_code, created_at, id) INCLUDE (search_signature);
     CREATE INDEX ON listings (type, country_code, city_id, created_at, id) INCLUDE (search_signature);

@@ -111,7 +111,7 @@ test('the overview shows a long queue as a lower bound', async () => {
   await server.database('feedback').insert(Array(101).fill(feedback));
   await launchApp(server, { user: admin, link: '/admin' });
   expect(await screen.findByLabelText('New feedback, 99+')).toBeVisible();
-  expect(screen.getByText('100 or more items are waiting for you')).toBeVisible();
+  expect(screen.getByText('100 or more items are waiting')).toBeVisible();
 });
 
 test('an added word appears in the word list', async () => {

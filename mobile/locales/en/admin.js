@@ -10,7 +10,7 @@ export default {
       headline_zero: 'Nothing is waiting for review',
       headline_one: '1 item is waiting for you',
       headline_other: '{{count, number}} items are waiting for you',
-      cappedHeadline: '{{minimum}} or more items are waiting for you',
+      cappedHeadline: '{{minimum}} or more items are waiting',
       openReportCount: 'Open reports',
       newFeedbackCount: 'New feedback',
       failedJobCount: 'Failed jobs',
